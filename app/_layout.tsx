@@ -1,0 +1,48 @@
+import { reloadAppAsync } from 'expo';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppStack } from '@/components/layout/AppStack';
+import { ProblemScreen } from '@/components/layout/ProblemScreen';
+import { usePalette, useScheme } from '@/hooks/usePalette';
+import { useSystemChrome } from '@/hooks/useSystemChrome';
+import '@/lib/i18n';
+import { report } from '@/lib/report';
+import { launch, useLaunch } from '@/store/launch';
+
+void SplashScreen.preventAutoHideAsync();
+void launch().then(SplashScreen.hideAsync);
+
+const restart = (): void => void reloadAppAsync();
+
+export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => report(error), [error]);
+  return (
+    <ProblemScreen
+      message={t('problem.crashed')}
+      action={{ label: t('common.tryAgain'), onPress: restart }}
+    />
+  );
+}
+
+export default function Root(): ReactElement {
+  const { t } = useTranslation();
+  const state = useLaunch();
+  useSystemChrome();
+  return (
+    <View style={{ flex: 1, backgroundColor: usePalette().background }}>
+      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      {state === 'ready' && <AppStack />}
+      {state !== 'ready' && state !== 'loading' && (
+        <ProblemScreen
+          title={t('problem.title')}
+          message={t(`problem.${state}`)}
+          action={{ label: t('common.tryAgain'), onPress: restart }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAd } from '@/hooks/useAd';
+import { AD_SIZE, type AdPlacement } from '@/lib/ads/types';
+import { Quietly } from '../ui/Quietly';
+import { Words } from '../ui/Words';
+
+/** With no banner it is an empty view: no height, and nothing for a screen reader. */
+export function AdSlot({ placement }: { placement: AdPlacement }): ReactElement {
+  const { t } = useTranslation();
+  const banner = useAd(placement);
+  return (
+    <View testID="ad-slot">
+      {banner && (
+        <Quietly>
+          <View style={styles.slot}>
+            <Words variant="tiny" tone="muted">
+              {t('ad.label')}
+            </Words>
+            <View style={styles.banner}>{banner}</View>
+          </View>
+        </Quietly>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin below keeps the banner clear of the tabs; the card's own gutter does so above.
+  slot: { alignItems: 'center', gap: 2, paddingBottom: 16 },
+  banner: { ...AD_SIZE, overflow: 'hidden' },
+});

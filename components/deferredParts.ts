@@ -1,0 +1,5 @@
+// Everything that needs Reanimated or gestures, in one chunk that the first quote does not wait for.
+export { ToastHost } from './layout/ToastHost';
+export { SwipeToRemove } from './quotes/SwipeToRemove';
+export { ShareSheet } from './sheets/ShareSheet';
+export { StylePicker } from './sheets/StylePicker';

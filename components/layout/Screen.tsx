@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/hooks/usePalette';
+import { IconButton } from '../ui/IconButton';
+import { Words } from '../ui/Words';
+
+type Props = {
+  title?: string;
+  /** Above the tab bar, which clears the home bar itself. */
+  inTabs?: boolean;
+  back?: 'back' | 'cancel';
+  /** A control at the end of the header. */
+  action?: ReactNode;
+  children: ReactNode;
+};
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({ title, inTabs, back, action, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = {
+    backgroundColor: usePalette().background,
+    paddingTop: insets.top,
+    paddingBottom: inTabs ? 0 : insets.bottom,
+  };
+  return (
+    <View role="main" style={[styles.fill, frame]}>
+      <View style={styles.column}>
+        {title ? (
+          <View style={styles.header}>
+            {back && (
+              <IconButton
+                icon={back === 'back' ? 'chevron-left' : 'close'}
+                label={t(`common.${back}`)}
+                style={styles.back}
+                onPress={goBack}
+              />
+            )}
+            <Words
+              role="heading"
+              variant={back ? 'heading' : 'title'}
+              maxFontSizeMultiplier={1.3}
+              style={styles.fill}
+            >
+              {title}
+            </Words>
+            {action}
+          </View>
+        ) : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** A screen's body, with its gutters. */
+export function Scrolling({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 64,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  back: { marginLeft: -12 },
+  body: { flexGrow: 1, gap: 8, padding: 16, paddingTop: 4 },
+});

@@ -1,0 +1,80 @@
+import { toast, Toasts, ToastPosition } from '@backpackapp-io/react-native-toast';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { usePalette } from '@/hooks/usePalette';
+import { i18n } from '@/lib/i18n';
+import { clearMessage, useOverlays, type Message } from '@/store/overlays';
+import { Tappable } from '../ui/Tappable';
+import { Words } from '../ui/Words';
+
+const SHOWN_FOR_MS = 5000;
+/** Clears the tab bar and the main button. */
+const LIFT = { bottom: 64 };
+
+function ToastBody({
+  message: { key, action },
+  width,
+}: {
+  message: Message;
+  width?: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="alert" style={[styles.toast, { width, backgroundColor: usePalette().text }]}>
+      <Words tone="background" style={styles.words}>
+        {t(key)}
+      </Words>
+      {action && (
+        <Tappable
+          style={styles.action}
+          onPress={() => {
+            clearMessage();
+            action.run();
+          }}
+        >
+          <Words variant="strong" tone="background" style={styles.underlined}>
+            {t(action.key)}
+          </Words>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+export function ToastHost(): ReactElement {
+  const message = useOverlays((overlays) => overlays.message);
+
+  useEffect(() => {
+    if (!message) return;
+    const id = toast(i18n.t(message.key), {
+      duration: SHOWN_FOR_MS,
+      position: ToastPosition.BOTTOM,
+      customToast: ({ width }) => <ToastBody message={message} width={width} />,
+      onHide: () => useOverlays.getState().message === message && clearMessage(),
+    });
+    return () => toast.remove(id);
+  }, [message]);
+
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill} pointerEvents="box-none">
+      <Toasts preventScreenReaderFromHiding extraInsets={LIFT} />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    borderRadius: 14,
+  },
+  words: { flex: 1 },
+  action: { maxWidth: '45%' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import type { DraftFault } from '@/lib/library/draft';
+import { Field } from '../ui/Field';
+import { Words } from '../ui/Words';
+
+type Props = TextInputProps & { label: string; fault?: DraftFault };
+
+/** It has no `maxLength`, which would cut a paste silently. */
+export function DraftField({ label, fault, ...rest }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.box}>
+      <Words variant="small" tone="muted">
+        {label}
+      </Words>
+      <Field
+        label={label}
+        invalid={Boolean(fault)}
+        style={rest.multiline && styles.lines}
+        {...rest}
+      />
+      {fault && (
+        <Words role="alert" variant="small" tone="danger">
+          {t(fault.key, { limit: fault.limit })}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: 6, marginBottom: 8 },
+  lines: { height: 132, textAlignVertical: 'top' },
+});

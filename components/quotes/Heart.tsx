@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { feelHeart } from '@/lib/haptics';
+import type { QuoteRef } from '@/lib/library/quotes';
+import { favorite, unfavorite, useFavorites } from '@/store/favorites';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+
+async function spring(scale: Animated.Value): Promise<void> {
+  if (await AccessibilityInfo.isReduceMotionEnabled()) return;
+  scale.setValue(1.35);
+  Animated.spring(scale, {
+    toValue: 1,
+    friction: 4,
+    useNativeDriver: Platform.OS !== 'web',
+  }).start();
+}
+
+export function Heart({ quoteRef, color }: { quoteRef: QuoteRef; color: string }): ReactElement {
+  const { t } = useTranslation();
+  const kept = useFavorites((favorites) => favorites.has(quoteRef));
+  const [scale] = useState(() => new Animated.Value(1));
+
+  function toggle(): void {
+    void (kept ? unfavorite(quoteRef) : favorite(quoteRef));
+    feelHeart();
+    void spring(scale);
+  }
+
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={t('quote.favorite')}
+      aria-checked={kept}
+      testID="heart"
+      style={{ alignItems: 'center' }}
+      onPress={toggle}
+    >
+      <Animated.View style={{ transform: [{ scale }] }}>
+        <Icon name={kept ? 'heart' : 'heart-outline'} color={color} />
+      </Animated.View>
+    </Tappable>
+  );
+}

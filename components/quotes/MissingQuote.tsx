@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../layout/Screen';
+import { EmptyState } from '../ui/EmptyState';
+
+export function MissingQuote(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('quote.title')} back="back">
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('quote.deleted')}
+        message={t('quote.missing')}
+      />
+    </Screen>
+  );
+}

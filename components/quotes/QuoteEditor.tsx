@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useDraft } from '@/hooks/useDraft';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { OwnQuote } from '@/lib/library/quotes';
+import { Screen, Scrolling } from '../layout/Screen';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Words } from '../ui/Words';
+import { DraftField } from './DraftField';
+import { TopicChips } from './TopicChips';
+
+export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement {
+  const { t } = useTranslation();
+  const { draft, faults, unsaved, saved, edit, save } = useDraft(existing);
+  const guard = useLeaveGuard(unsaved);
+
+  // Only once the guard above has seen that nothing is unsaved.
+  useEffect(() => {
+    if (saved) router.dismissTo('/mine');
+  }, [saved]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen
+        title={t(existing ? 'editor.editTitle' : 'editor.newTitle')}
+        back="cancel"
+        action={
+          <Button
+            testID="editor-save"
+            label={t('common.save')}
+            style={styles.save}
+            onPress={() => void save()}
+          />
+        }
+      >
+        <Scrolling>
+          <DraftField
+            multiline
+            autoFocus={!existing}
+            testID="editor-text"
+            label={t('editor.text')}
+            value={draft.text}
+            fault={faults.text}
+            onChangeText={(text) => edit({ text })}
+          />
+          <DraftField
+            autoCapitalize="words"
+            label={t('editor.author')}
+            placeholder={t('quote.me')}
+            value={draft.author}
+            fault={faults.author}
+            onChangeText={(author) => edit({ author })}
+          />
+          <Words variant="small" tone="muted">
+            {t('editor.topic')}
+          </Words>
+          <TopicChips
+            chosen={[draft.topicId]}
+            onPress={(id) => edit({ topicId: id === draft.topicId ? null : id })}
+          />
+        </Scrolling>
+      </Screen>
+      {guard.asking && (
+        <Dialog
+          destructive
+          title={t('editor.discardTitle')}
+          message={t('editor.discardHint')}
+          confirm={{ label: t('editor.discard'), onPress: guard.leave }}
+          cancel={{ label: t('editor.keepEditing'), onPress: guard.stay }}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  save: { minHeight: 44, paddingHorizontal: 18 },
+});

@@ -1,0 +1,58 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { usePalette } from '@/hooks/usePalette';
+import type { QuoteRef } from '@/lib/library/quotes';
+import { unfavoriteWithUndo } from '@/store/favorites';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { QuoteRow } from './QuoteRow';
+
+/** A favorite's row. A swipe either way removes it, and so does its heart. */
+export function SwipeToRemove({ quoteRef }: { quoteRef: QuoteRef }): ReactElement {
+  const { t } = useTranslation();
+  const { gold, danger } = usePalette();
+  const row = useRef<SwipeableMethods>(null);
+  const swiping = useRef(false);
+
+  async function remove(): Promise<void> {
+    if (!(await unfavoriteWithUndo(quoteRef))) row.current?.close();
+  }
+
+  const behind = (): ReactElement => (
+    <View style={styles.behind}>
+      <Icon name="heart-off-outline" color={danger} />
+    </View>
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Swipeable
+        ref={row}
+        renderLeftActions={behind}
+        renderRightActions={behind}
+        onSwipeableOpenStartDrag={() => (swiping.current = true)}
+        onSwipeableClose={() => (swiping.current = false)}
+        onSwipeableWillOpen={() => void remove()}
+      >
+        <QuoteRow quoteRef={quoteRef} ignoresPress={() => swiping.current}>
+          <IconButton
+            icon="heart"
+            label={t('favorites.remove')}
+            color={gold}
+            style={styles.heart}
+            onPress={() => void remove()}
+          />
+        </QuoteRow>
+      </Swipeable>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flexGrow: 0 },
+  behind: { width: 160, alignItems: 'center', justifyContent: 'center' },
+  heart: { margin: 8, marginLeft: -12 },
+});

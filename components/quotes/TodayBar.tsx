@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Progress } from '@/lib/picks/progress';
+import { Icon } from '../ui/Icon';
+import { usePanelStyle } from '../ui/Panel';
+import { ProgressLine } from '../ui/ProgressLine';
+import { Tappable } from '../ui/Tappable';
+import { Words } from '../ui/Words';
+
+/** How far the reader is through the pool, and the way to History. */
+export function TodayBar({ progress }: { progress: Progress }): ReactElement {
+  const { t } = useTranslation();
+  const pill = [usePanelStyle(), styles.pill];
+  return (
+    <View style={styles.bar}>
+      {progress.total > 0 && (
+        <View style={[pill, styles.progress]}>
+          <Words variant="small" tone="muted">
+            {t('today.progress', progress)}
+          </Words>
+          <ProgressLine
+            label={t('today.progressLabel')}
+            value={progress.seen}
+            total={progress.total}
+          />
+        </View>
+      )}
+      <Tappable onPress={() => router.push('/history')}>
+        <View style={pill}>
+          <Icon name="history" size={16} />
+          <Words variant="small" tone="muted">
+            {t('history.title')}
+          </Words>
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    marginTop: -8,
+    paddingHorizontal: 16,
+    paddingBottom: 8,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 12,
+  },
+  progress: { flexGrow: 1 },
+});

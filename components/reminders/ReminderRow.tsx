@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDateFormats } from '@/hooks/useDateFormats';
+import type { Reminder } from '@/lib/db/reminders';
+import { removeReminder, switchReminder } from '@/store/reminders';
+import { IconButton } from '../ui/IconButton';
+import { Panel } from '../ui/Panel';
+import { Tappable } from '../ui/Tappable';
+import { Toggle } from '../ui/Toggle';
+import { Words } from '../ui/Words';
+
+type Props = { reminder: Reminder; blocked: boolean; onEdit: () => void };
+
+export function ReminderRow({ reminder, blocked, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const time = useDateFormats().timeText(reminder.time);
+  return (
+    <Panel testID="reminder-row" style={styles.row}>
+      <Tappable aria-label={t('reminders.change', { time })} style={styles.time} onPress={onEdit}>
+        <Words variant="strong" scale={1.2} tone={reminder.enabled && !blocked ? 'text' : 'muted'}>
+          {time}
+        </Words>
+      </Tappable>
+      <Toggle
+        label={t('reminders.switch', { time })}
+        on={reminder.enabled}
+        disabled={blocked}
+        onChange={(on) => void switchReminder(reminder, on)}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label={t('reminders.delete', { time })}
+        onPress={() => void removeReminder(reminder.id)}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8, paddingRight: 8 },
+  time: { flex: 1 },
+});

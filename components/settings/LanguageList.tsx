@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LANGUAGE_CODES, LANGUAGES } from '@/constants/languages';
+import { usePalette } from '@/hooks/usePalette';
+import { feelChoice } from '@/lib/haptics';
+import { changeSettings, useSettings } from '@/store/settings';
+import { Icon } from '../ui/Icon';
+import { usePanelStyle } from '../ui/Panel';
+import { Tappable } from '../ui/Tappable';
+import { Words } from '../ui/Words';
+
+export function LanguageList(): ReactElement {
+  const { t } = useTranslation();
+  const chosen = useSettings((settings) => settings.language);
+  const { gold, goldTint } = usePalette();
+  const panel = usePanelStyle();
+  return (
+    <View role="radiogroup" aria-label={t('settings.language')} style={styles.grid}>
+      {LANGUAGE_CODES.map((language) => (
+        <Tappable
+          key={language}
+          role="radio"
+          aria-checked={language === chosen}
+          testID={`language-${language}`}
+          style={[
+            panel,
+            styles.option,
+            language === chosen && { borderColor: gold, backgroundColor: goldTint },
+          ]}
+          onPress={() => {
+            feelChoice();
+            void changeSettings({ language });
+          }}
+        >
+          <Words style={styles.name}>{LANGUAGES[language].name}</Words>
+          {language === chosen && <Icon name="check" size={18} color={gold} />}
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8 },
+  option: {
+    width: '48.8%',
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 14,
+    paddingHorizontal: 14,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,14 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Words } from '../ui/Words';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={{ gap: 8, marginBottom: 16 }}>
+      <Words role="heading" aria-level={2} variant="author" tone="muted" style={{ marginLeft: 4 }}>
+        {title}
+      </Words>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/hooks/usePalette';
+import { closeSheet } from '@/store/overlays';
+import { ToastHost } from '../layout/ToastHost';
+import { IconButton } from '../ui/IconButton';
+import { Words } from '../ui/Words';
+
+export const SHEET_MAX_WIDTH = 640;
+
+function Handle(): ReactElement {
+  return <View style={[styles.handle, { backgroundColor: usePalette().muted }]} />;
+}
+
+function Ground({ style }: { style?: View['props']['style'] }): ReactElement {
+  return <View style={[style, styles.ground, { backgroundColor: usePalette().background }]} />;
+}
+
+type Props = {
+  title: string;
+  children: ReactNode;
+  /** Drawn out of sight. */ offScreen?: ReactNode;
+};
+
+/** The modal around it gives Android's back button, and keeps a screen reader inside. */
+export function Sheet({ title, children, offScreen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const slideAway = (): void => sheet.current?.close();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={closeSheet}
+    >
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().scrim }}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={slideAway}
+        />
+        <BottomSheet
+          ref={sheet}
+          enablePanDownToClose
+          // By default it is one control to a screen reader, which hides the buttons inside.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={insets.top + 16}
+          activeOffsetY={[-10, 10]}
+          handleComponent={Handle}
+          backgroundComponent={Ground}
+          onClose={closeSheet}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + 16 }}
+          >
+            <View style={styles.header}>
+              <Words role="heading" variant="heading">
+                {title}
+              </Words>
+              <IconButton icon="close" label={t('common.close')} onPress={slideAway} />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+        {offScreen}
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { width: 36, height: 4, borderRadius: 2, marginVertical: 10, alignSelf: 'center' },
+  ground: { borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+  content: {
+    width: '100%',
+    maxWidth: SHEET_MAX_WIDTH,
+    alignSelf: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { feelChoice } from '@/lib/haptics';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+type Props = {
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+  role?: 'checkbox' | 'radio';
+  testID?: string;
+};
+
+export function Chip({ label, chosen, onPress, role = 'checkbox', testID }: Props): ReactElement {
+  const palette = usePalette();
+  const look = chosen
+    ? { borderColor: palette.gold, backgroundColor: palette.goldTint }
+    : { borderColor: palette.border, backgroundColor: palette.surface, paddingHorizontal: 22 };
+  return (
+    <Tappable
+      role={role}
+      aria-checked={chosen}
+      testID={testID}
+      onPress={() => {
+        feelChoice();
+        onPress();
+      }}
+    >
+      <View style={[styles.chip, look]}>
+        {chosen && (
+          <View style={styles.tick}>
+            <Icon name="check" size={16} color={palette.gold} />
+          </View>
+        )}
+        <Words tone={chosen ? 'text' : 'muted'}>{label}</Words>
+      </View>
+    </Tappable>
+  );
+}
+
+export function ChipGroup({ style, ...rest }: ViewProps & { children: ReactNode }): ReactElement {
+  return <View role="group" style={[styles.group, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  // With or without its tick a chip is as wide, so that a tap moves none of its neighbours.
+  chip: {
+    minHeight: 40,
+    borderRadius: 20,
+    borderWidth: 1,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  tick: { width: 20 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { usePanelStyle } from './Panel';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+type Props = {
+  label: string;
+  icon?: IconName;
+  detail?: string;
+  /** Makes the row a button, with a chevron. */
+  onPress?: () => void;
+  /** A control at the row's end. */
+  children?: ReactNode;
+};
+
+export function Row({ label, icon, detail, onPress, children }: Props): ReactElement {
+  const { gold } = usePalette();
+  const style = [usePanelStyle(), styles.row];
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} color={gold} />}
+      <View style={styles.words}>
+        <Words>{label}</Words>
+        {detail ? (
+          <Words variant="small" tone="muted">
+            {detail}
+          </Words>
+        ) : null}
+      </View>
+      {onPress ? <Icon name="chevron-right" size={22} /> : children}
+    </>
+  );
+  return onPress ? (
+    <Tappable style={style} onPress={onPress}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 60,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  words: { flex: 1 },
+});

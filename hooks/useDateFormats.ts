@@ -1,0 +1,13 @@
+import type { LocalDate, WallTime } from '@/lib/clock';
+import { formatDate, formatTime } from '@/lib/formatDates';
+import { useSettings } from '@/store/settings';
+
+type DateFormats = { dateText: (date: LocalDate) => string; timeText: (time: WallTime) => string };
+
+export function useDateFormats(): DateFormats {
+  const language = useSettings((settings) => settings.language);
+  return {
+    dateText: (date) => formatDate(date, language),
+    timeText: (time) => formatTime(time, language),
+  };
+}

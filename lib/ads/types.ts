@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+export type AdPlacement = 'today';
+
+export const AD_SIZE = { width: 320, height: 50 };
+
+/** Yields a banner of `AD_SIZE`, or nothing. The placement is all that it is ever told. */
+export type AdBanner = (placement: AdPlacement) => Promise<ReactElement | null>;

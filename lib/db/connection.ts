@@ -1,0 +1,45 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
+import { MIGRATIONS } from './schema';
+
+export type Database = Pick<SQLiteDatabase, 'runAsync' | 'getFirstAsync' | 'getAllAsync'>;
+
+export class NewerDatabaseError extends Error {
+  override name = 'NewerDatabaseError';
+}
+
+async function migrate(db: SQLiteDatabase): Promise<void> {
+  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
+  if (version === MIGRATIONS.length) return;
+  const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`];
+  await db.withTransactionAsync(() => db.execAsync(steps.join(';')));
+}
+
+// Overlapping transactions on one handle are not atomic, so all work waits in one queue.
+const enqueue = pLimit(1);
+let handle: SQLiteDatabase | undefined;
+let migrated = false;
+
+/** Runs `work` alone and in one transaction, opening the database first if need be. */
+export function transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
+  return enqueue(async () => {
+    // Never closed, and never shared: on Android, collecting a second wrapper would close both.
+    const db = (handle ??= await openDatabaseAsync('daily-quotes.db', { useNewConnection: true }));
+    if (!migrated) await migrate(db);
+    migrated = true;
+    let result!: Result;
+    await db.withTransactionAsync(async () => {
+      result = await work(db);
+    });
+    return result;
+  });
+}
+
+export type OpenProblem = 'newer' | 'otherTab' | 'unreadable';
+
+export function openProblemOf(error: unknown): OpenProblem {
+  if (error instanceof NewerDatabaseError) return 'newer';
+  return /NoModificationAllowedError|Access Handle/.test(String(error)) ? 'otherTab' : 'unreadable';
+}

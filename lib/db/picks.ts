@@ -1,0 +1,41 @@
+import type { LocalDate } from '../clock';
+import type { DayPick } from '../picks/plan';
+import type { Database } from './connection';
+import { selectTuples } from './tuples';
+
+/** Oldest first. */
+export async function readPicks(db: Database): Promise<DayPick[]> {
+  const rows = await selectTuples<[LocalDate, string, number, number]>(
+    db,
+    'date, quote_ref, cycle_no, fixed',
+    'daily_pick ORDER BY date',
+  );
+  return rows.map(([date, ref, cycle, fixed]) => ({ date, ref, cycle, fixed: fixed === 1 }));
+}
+
+export async function replacePicks(
+  db: Database,
+  dropped: DayPick[],
+  added: DayPick[],
+  instant: number,
+): Promise<void> {
+  await db.runAsync('DELETE FROM daily_pick WHERE date IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(dropped.map(({ date }) => date)),
+  ]);
+  await db.runAsync(
+    `INSERT INTO daily_pick
+     SELECT value ->> 'date', value ->> 'ref', value ->> 'cycle', value ->> 'fixed', ? FROM json_each(?)`,
+    [instant, JSON.stringify(added)],
+  );
+}
+
+/** The day on which the plan was last settled, and the pool that it was drawn from. */
+export type PlanBasis = { date: LocalDate; pool: string };
+
+export function readPlanBasis(db: Database): Promise<PlanBasis | null> {
+  return db.getFirstAsync<PlanBasis>('SELECT date, pool FROM plan_basis');
+}
+
+export async function writePlanBasis(db: Database, { date, pool }: PlanBasis): Promise<void> {
+  await db.runAsync('REPLACE INTO plan_basis VALUES (1, ?, ?)', [date, pool]);
+}

@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import type { Language } from '@/constants/languages';
+import { i18n } from '../i18n';
+
+type PackFiles = {
+  translations: Record<string, string>;
+  authors: Record<string, string>;
+  strings: object;
+};
+
+export type LanguagePack = Omit<PackFiles, 'strings'> & { language: Language; t: TFunction };
+
+const PACK_FILES: Record<Exclude<Language, 'en'>, () => Promise<PackFiles>> = {
+  vi: () => import('./packs/vi'),
+  es: () => import('./packs/es'),
+  pt: () => import('./packs/pt'),
+  fr: () => import('./packs/fr'),
+  de: () => import('./packs/de'),
+  id: () => import('./packs/id'),
+  hi: () => import('./packs/hi'),
+  ja: () => import('./packs/ja'),
+  ko: () => import('./packs/ko'),
+  zh: () => import('./packs/zh'),
+};
+
+export const ENGLISH_PACK: LanguagePack = {
+  language: 'en',
+  translations: {},
+  authors: {},
+  t: i18n.getFixedT('en'),
+};
+
+let loaded = ENGLISH_PACK;
+
+/** Loads one language's quotes, author names and interface text. English is always there. */
+export async function loadLanguagePack(language: Language): Promise<LanguagePack> {
+  if (language === 'en') return ENGLISH_PACK;
+  if (loaded.language === language) return loaded;
+  const { translations, authors, strings } = await PACK_FILES[language]();
+  i18n.addResourceBundle(language, 'translation', strings);
+  loaded = { language, translations, authors, t: i18n.getFixedT(language) };
+  return loaded;
+}

@@ -1,0 +1,12 @@
+import type { ReminderScheduler } from './types';
+
+/** A browser cannot schedule a notification, and Settings says so. */
+export const scheduler: ReminderScheduler = {
+  readPermission: async () => 'unsupported',
+  requestPermission: async () => 'denied',
+  schedule: () => Promise.reject(new Error('Reminders need the phone app')),
+  cancel: async () => {},
+  cancelAll: async () => {},
+  listPending: async () => [],
+  onTap: () => () => {},
+};

@@ -1,0 +1,15 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { refresh } from '@/lib/refresh';
+import { report } from '@/lib/report';
+
+const TASK_NAME = 'daily-refresh';
+const DAY_IN_MINUTES = 24 * 60;
+
+/** A bonus: the system runs it when it likes, if at all. */
+export function registerBackgroundRefresh(): void {
+  defineTask(TASK_NAME, async () =>
+    (await refresh()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+  );
+  registerTaskAsync(TASK_NAME, { minimumInterval: DAY_IN_MINUTES }).catch(report);
+}

@@ -1,0 +1,14 @@
+import { requireOptionalNativeModule } from 'expo';
+import type { WidgetHost } from './timeline';
+
+export const widgetHost: WidgetHost = {
+  isAvailable: requireOptionalNativeModule('ExpoWidgets') !== null,
+
+  async publish(timeline) {
+    // Imported late: the library throws where its native module is missing.
+    const { iosWidget } = await import('./ios/widget');
+    iosWidget.updateTimeline(
+      timeline.map(({ startsAt, face }) => ({ date: new Date(startsAt), props: face })),
+    );
+  },
+};

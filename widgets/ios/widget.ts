@@ -1,0 +1,4 @@
+import { createWidget } from 'expo-widgets';
+import { IosLayout } from './IosLayout';
+
+export const iosWidget = createWidget('DailyQuote', IosLayout);
