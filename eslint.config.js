@@ -18,7 +18,7 @@ const LAYERS = [
 const notInHermes = { message: 'Hermes lacks this.' };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'dist-e2e', 'android', 'ios', '.expo', 'test-results']),
+  globalIgnores(['dist', 'dist-*', 'android', 'ios', '.expo', 'test-results']),
   expo,
   {
     files: LAYERS.map((layer) => `${layer}/**`),

@@ -1,18 +1,26 @@
-import { lazy } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { loadAllFonts } from '@/lib/fonts';
 import { report } from '@/lib/report';
 
-const loadParts = (): Promise<typeof import('./deferredParts')> => import('./deferredParts');
+type Parts = typeof import('./deferredParts');
 
-export const ToastHost = lazy(async () => ({ default: (await loadParts()).ToastHost }));
-export const SwipeToRemove = lazy(async () => ({ default: (await loadParts()).SwipeToRemove }));
-export const ShareSheet = lazy(async () => ({ default: (await loadParts()).ShareSheet }));
-export const StylePicker = lazy(async () => {
-  const [parts] = await Promise.all([loadParts(), loadAllFonts()]);
-  return { default: parts.StylePicker };
-});
+// Not React.lazy, which holds a part back for 300 ms even when it has already loaded.
+const useLoaded = create<{ parts?: Parts }>(() => ({}));
 
 /** Called once the first quote is up, so that the rest opens at once, and offline in a browser. */
-export function preloadDeferred(): void {
-  Promise.all([loadParts(), loadAllFonts()]).catch(report);
+export function loadDeferredParts(): void {
+  Promise.all([import('./deferredParts'), loadAllFonts()]).then(
+    ([parts]) => useLoaded.setState({ parts }),
+    report,
+  );
+}
+
+/** Undefined until they have loaded, which `needed` asks for. */
+export function useDeferredParts(needed: boolean): Parts | undefined {
+  const { parts } = useLoaded();
+  useEffect(() => {
+    if (needed && !parts) loadDeferredParts();
+  }, [needed, parts]);
+  return parts;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useBrowserExits } from './useBrowserExits';
 
 type LeaveGuard = { asking: boolean; leave: () => void; stay: () => void };
 
@@ -10,7 +10,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeldBack(data.action));
-  useUnloadWarning(unsaved);
+  useBrowserExits(unsaved);
   return {
     asking: heldBack !== null,
     leave: () => heldBack && navigation.dispatch(heldBack),

@@ -1,8 +1,9 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { preloadDeferred } from '@/components/deferred';
+import { loadDeferredParts } from '@/components/deferred';
 import { Icon } from '@/components/ui/Icon';
 import { Words } from '@/components/ui/Words';
 import { usePalette } from '@/hooks/usePalette';
@@ -24,12 +25,17 @@ export default function TabsLayout(): ReactElement {
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
 
   useEffect(() => {
-    const timer = setTimeout(preloadDeferred, PRELOAD_AFTER_MS);
+    const timer = setTimeout(loadDeferredParts, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
   return (
     <Tabs
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -20,7 +20,7 @@ export default function Mine(): ReactElement {
   return (
     <Screen
       inTabs
-      title={t('tabs.mine')}
+      title={t('mine.title')}
       action={
         <IconButton
           testID="editor-open"

@@ -16,7 +16,7 @@ export default function Settings(): ReactElement {
   const language = useSettings((settings) => settings.language);
   const count = useSettings((settings) => settings.selectedTopicIds.length);
   return (
-    <Screen inTabs title={t('tabs.settings')}>
+    <Screen inTabs title={t('settings.title')}>
       <Scrolling>
         <Section title={t('settings.reading')}>
           <Row

@@ -1,10 +1,16 @@
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useOverlays } from '@/store/overlays';
-import { ShareSheet, StylePicker, ToastHost } from '../deferred';
+import { useDeferredParts } from '../deferred';
 
-export function Overlays(): ReactElement {
+export function Overlays(): ReactElement | null {
   const { sheet, message } = useOverlays();
-  const Sheet = sheet?.kind === 'share' ? ShareSheet : StylePicker;
+  const parts = useDeferredParts(Boolean(sheet ?? message));
+  if (!parts) return null;
   // An open sheet covers the screen, so it shows the messages itself.
-  return <Suspense>{sheet ? <Sheet quote={sheet.quote} /> : message && <ToastHost />}</Suspense>;
+  if (!sheet) return message && <parts.ToastHost />;
+  return sheet.kind === 'share' ? (
+    <parts.ShareSheet quote={sheet.quote} />
+  ) : (
+    <parts.StylePicker quote={sheet.quote} />
+  );
 }

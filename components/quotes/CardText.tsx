@@ -10,6 +10,8 @@ type Props = {
   quote: Pick<Quote, 'text' | 'author' | 'original' | 'work'>;
   cardStyle: CardStyle;
   scale: number;
+  /** For the author, where the quote alone is shrunk to fit. */
+  creditScale?: number;
   /** Ends the quote in an ellipsis after this many lines. */
   maxLines?: number;
   /** False for an image, which the system's text size must not change. */
@@ -22,6 +24,7 @@ export function CardText({
   quote,
   cardStyle,
   scale,
+  creditScale = scale,
   maxLines,
   allowFontScaling,
   testIDs,
@@ -58,6 +61,7 @@ export function CardText({
       <View>
         <Words
           {...common}
+          scale={creditScale}
           variant="author"
           numberOfLines={maxLines && 1}
           style={{ color: accent, textAlign }}

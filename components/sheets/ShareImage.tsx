@@ -49,6 +49,7 @@ export function ShareImage({ quote, shape, width, ref, onFitted }: Props): React
             quote={{ text: quote.text, author: quote.author }}
             cardStyle={cardStyle}
             scale={unit * fit}
+            creditScale={unit * Math.max(fit, 0.8)}
             allowFontScaling={false}
           />
         </View>

@@ -11,7 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { QuoteRow } from './QuoteRow';
 
 /** A favorite's row. A swipe either way removes it, and so does its heart. */
-export function SwipeToRemove({ quoteRef }: { quoteRef: QuoteRef }): ReactElement {
+function FavoriteRow({ quoteRef }: { quoteRef: QuoteRef }): ReactElement {
   const { t } = useTranslation();
   const { gold, danger } = usePalette();
   const row = useRef<SwipeableMethods>(null);
@@ -50,6 +50,10 @@ export function SwipeToRemove({ quoteRef }: { quoteRef: QuoteRef }): ReactElemen
     </GestureHandlerRootView>
   );
 }
+
+export const favoriteRow = ({ item }: { item: QuoteRef }): ReactElement => (
+  <FavoriteRow quoteRef={item} />
+);
 
 const styles = StyleSheet.create({
   root: { flexGrow: 0 },
