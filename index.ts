@@ -1,2 +1,3 @@
+import './tasks/openEarly';
 import 'expo-router/entry';
 import './tasks/register';

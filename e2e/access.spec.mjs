@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, ownQuoteSql, test } from './support/reader.mjs';
 
 const IN_USE = `${ownQuoteSql('A line of mine')}

@@ -55,3 +55,9 @@ export async function refresh(): Promise<boolean> {
   await Promise.all(outlets.map((feed) => feed()));
   return true;
 }
+
+/** A refresh that resolves as soon as Today has something to draw, while the outlets go on. */
+export async function refreshForScreen(): Promise<void> {
+  void refresh();
+  await settle();
+}

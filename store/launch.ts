@@ -6,7 +6,7 @@ import { readReminders } from '@/lib/db/reminders';
 import { readSettings } from '@/lib/db/settings';
 import { loadInterfaceFonts } from '@/lib/fonts';
 import { byOwnRef } from '@/lib/library/quotes';
-import { refresh, refreshOutcome } from '@/lib/refresh';
+import { refreshForScreen, refreshOutcome } from '@/lib/refresh';
 import { report } from '@/lib/report';
 import { useFavorites } from './favorites';
 import { showMessage } from './overlays';
@@ -20,8 +20,10 @@ async function fillStores(): Promise<void> {
   const stored = transaction((db) =>
     Promise.all([readSettings(db), readFavorites(db), readOwnQuotes(db), readReminders(db)]),
   );
-  void refresh();
-  const [settings, favorites, ownQuotes, reminders] = await stored;
+  const [[settings, favorites, ownQuotes, reminders]] = await Promise.all([
+    stored,
+    refreshForScreen(),
+  ]);
   useFavorites.setState(favorites, true);
   useOwnQuotes.setState(byOwnRef(ownQuotes), true);
   useReminders.setState({ reminders });

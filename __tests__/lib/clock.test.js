@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { instantOf, shiftDate, wallClockAt } from '@/lib/clock';
 import { formatDate, formatTime } from '@/lib/formatDates';
 import { deviceLanguage } from '@/lib/i18n';

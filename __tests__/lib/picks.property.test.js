@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { captureReports, draft, seedRandom, startProcess } from '../support/app';
 import { DAY, daysAfter, device, localDate } from '../support/device';
 import { query } from '../support/sqlite';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { captureReports, draft, seedRandom, startProcess } from '../support/app';
 import { daysAfter, device, HOUR, localDate, wallClock } from '../support/device';
 import { deliverDue } from '../support/notifications';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findFaults, tidyDraft } from '@/lib/library/draft';
 import { ENGLISH_PACK, loadLanguagePack } from '@/lib/library/languagePack';
 import { byOwnRef, findQuote, LIBRARY } from '@/lib/library/quotes';

@@ -1,16 +1,22 @@
 import type { LocalDate } from '../clock';
 import type { DayPick } from '../picks/plan';
 import type { Database } from './connection';
-import { selectTuples } from './tuples';
 
-/** Oldest first. */
+/** Oldest first. Ten years of rows cross from SQLite far faster as one string. */
 export async function readPicks(db: Database): Promise<DayPick[]> {
-  const rows = await selectTuples<[LocalDate, string, number, number]>(
-    db,
-    'date, quote_ref, cycle_no, fixed',
-    'daily_pick ORDER BY date',
+  const row = await db.getFirstAsync<{ lines: string | null }>(
+    `SELECT group_concat(date || fixed || cycle_no || ' ' || quote_ref, char(10)) AS lines
+     FROM (SELECT * FROM daily_pick ORDER BY date)`,
   );
-  return rows.map(([date, ref, cycle, fixed]) => ({ date, ref, cycle, fixed: fixed === 1 }));
+  return (row?.lines?.split('\n') ?? []).map((line) => {
+    const gap = line.indexOf(' ');
+    return {
+      date: line.slice(0, 10),
+      fixed: line[10] === '1',
+      cycle: +line.slice(11, gap),
+      ref: line.slice(gap + 1),
+    };
+  });
 }
 
 export async function replacePicks(
