@@ -16,7 +16,7 @@ const TABS = [
   { route: 'settings', id: 'settings', icon: 'cog-outline' },
 ] as const;
 
-const BAR_HEIGHT = 58;
+const BAR_HEIGHT = 62;
 const PRELOAD_AFTER_MS = 150;
 
 export default function TabsLayout(): ReactElement {
@@ -57,7 +57,7 @@ export default function TabsLayout(): ReactElement {
                 variant="tiny"
                 numberOfLines={1}
                 allowFontScaling={false}
-                style={{ color, maxWidth: '130%' }}
+                style={{ color, flexShrink: 0, maxWidth: '130%' }}
               >
                 {t(`tabs.${id}`)}
               </Words>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useOptimistic, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { feelHeart } from '@/lib/haptics';
@@ -19,11 +19,15 @@ async function spring(scale: Animated.Value): Promise<void> {
 
 export function Heart({ quoteRef, color }: { quoteRef: QuoteRef; color: string }): ReactElement {
   const { t } = useTranslation();
-  const kept = useFavorites((favorites) => favorites.has(quoteRef));
+  // Shown at once, and put back if the write fails.
+  const [kept, showKept] = useOptimistic(useFavorites((favorites) => favorites.has(quoteRef)));
   const [scale] = useState(() => new Animated.Value(1));
 
   function toggle(): void {
-    void (kept ? unfavorite(quoteRef) : favorite(quoteRef));
+    startTransition(async () => {
+      showKept(!kept);
+      await (kept ? unfavorite(quoteRef) : favorite(quoteRef));
+    });
     feelHeart();
     void spring(scale);
   }

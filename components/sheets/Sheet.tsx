@@ -11,6 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { Words } from '../ui/Words';
 
 export const SHEET_MAX_WIDTH = 640;
+const SLIDE = { duration: 220 };
 
 function Handle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: usePalette().muted }]} />;
@@ -52,6 +53,7 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
         <BottomSheet
           ref={sheet}
           enablePanDownToClose
+          animationConfigs={SLIDE}
           // By default it is one control to a screen reader, which hides the buttons inside.
           accessible={false}
           accessibilityRole="none"

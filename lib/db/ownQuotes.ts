@@ -4,16 +4,20 @@ import type { Database } from './connection';
 import { deleteFavorite } from './favorites';
 import { selectTuples } from './tuples';
 
-const SELECT = 'SELECT id, text, author, topic_id AS topicId FROM user_quote';
-
 /** Newest first. */
-export function readOwnQuotes(db: Database): Promise<OwnQuote[]> {
-  return db.getAllAsync<OwnQuote>(`${SELECT} ORDER BY rowid DESC`);
+export async function readOwnQuotes(db: Database): Promise<OwnQuote[]> {
+  const rows = await selectTuples<[string, string, string | null, OwnQuote['topicId']]>(
+    db,
+    'id, text, author, topic_id',
+    'user_quote ORDER BY rowid DESC',
+  );
+  return rows.map(([id, text, author, topicId]) => ({ id, text, author, topicId }));
 }
 
 export function readOwnQuotesPickedSince(db: Database, date: LocalDate): Promise<OwnQuote[]> {
   return db.getAllAsync<OwnQuote>(
-    `${SELECT} WHERE id IN (SELECT replace(quote_ref, 'user:', '') FROM daily_pick WHERE date >= ?)`,
+    `SELECT id, text, author, topic_id AS topicId FROM user_quote
+     WHERE id IN (SELECT replace(quote_ref, 'user:', '') FROM daily_pick WHERE date >= ?)`,
     [date],
   );
 }
