@@ -3,8 +3,8 @@ import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppStack } from '@/components/layout/AppStack';
+import { GestureRoot } from '@/components/layout/GestureRoot';
 import { ProblemScreen } from '@/components/layout/ProblemScreen';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useSystemChrome } from '@/hooks/useSystemChrome';
@@ -33,7 +33,7 @@ export default function Root(): ReactElement {
   const state = useLaunch();
   useSystemChrome();
   return (
-    <View style={{ flex: 1, backgroundColor: usePalette().background }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: usePalette().background }}>
       <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
       {state === 'ready' && <AppStack />}
       {state !== 'ready' && state !== 'loading' && (
@@ -43,6 +43,6 @@ export default function Root(): ReactElement {
           action={{ label: t('common.tryAgain'), onPress: restart }}
         />
       )}
-    </View>
+    </GestureRoot>
   );
 }

@@ -2,7 +2,6 @@ import { toast, Toasts, ToastPosition } from '@backpackapp-io/react-native-toast
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { usePalette } from '@/hooks/usePalette';
 import { i18n } from '@/lib/i18n';
 import { clearMessage, useOverlays, type Message } from '@/store/overlays';
@@ -57,11 +56,7 @@ export function ToastHost(): ReactElement {
     return () => toast.remove(id);
   }, [message]);
 
-  return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill} pointerEvents="box-none">
-      <Toasts preventScreenReaderFromHiding extraInsets={LIFT} />
-    </GestureHandlerRootView>
-  );
+  return <Toasts preventScreenReaderFromHiding extraInsets={LIFT} />;
 }
 
 const styles = StyleSheet.create({

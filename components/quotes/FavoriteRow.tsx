@@ -1,7 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { usePalette } from '@/hooks/usePalette';
 import type { QuoteRef } from '@/lib/library/quotes';
@@ -28,26 +27,24 @@ function FavoriteRow({ quoteRef }: { quoteRef: QuoteRef }): ReactElement {
   );
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <Swipeable
-        ref={row}
-        renderLeftActions={behind}
-        renderRightActions={behind}
-        onSwipeableOpenStartDrag={() => (swiping.current = true)}
-        onSwipeableClose={() => (swiping.current = false)}
-        onSwipeableWillOpen={() => void remove()}
-      >
-        <QuoteRow quoteRef={quoteRef} ignoresPress={() => swiping.current}>
-          <IconButton
-            icon="heart"
-            label={t('favorites.remove')}
-            color={gold}
-            style={styles.heart}
-            onPress={() => void remove()}
-          />
-        </QuoteRow>
-      </Swipeable>
-    </GestureHandlerRootView>
+    <Swipeable
+      ref={row}
+      renderLeftActions={behind}
+      renderRightActions={behind}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableWillOpen={() => void remove()}
+    >
+      <QuoteRow quoteRef={quoteRef} ignoresPress={() => swiping.current}>
+        <IconButton
+          icon="heart"
+          label={t('favorites.remove')}
+          color={gold}
+          style={styles.heart}
+          onPress={() => void remove()}
+        />
+      </QuoteRow>
+    </Swipeable>
   );
 }
 
@@ -56,7 +53,6 @@ export const favoriteRow = ({ item }: { item: QuoteRef }): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  root: { flexGrow: 0 },
   behind: { width: 160, alignItems: 'center', justifyContent: 'center' },
   heart: { margin: 8, marginLeft: -12 },
 });

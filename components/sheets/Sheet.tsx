@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { closeSheet } from '@/store/overlays';
 import { ToastHost } from '../layout/ToastHost';
 import { IconButton } from '../ui/IconButton';
+import { Layer } from '../ui/Layer';
 import { Words } from '../ui/Words';
 
 export const SHEET_MAX_WIDTH = 640;
@@ -27,7 +28,6 @@ type Props = {
   /** Drawn out of sight. */ offScreen?: ReactNode;
 };
 
-/** The modal around it gives Android's back button, and keeps a screen reader inside. */
 export function Sheet({ title, children, offScreen }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -35,13 +35,7 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
   const slideAway = (): void => sheet.current?.close();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={closeSheet}
-    >
+    <Layer label={title} onDismiss={closeSheet}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().scrim }}>
         <Pressable
           aria-hidden
@@ -79,7 +73,7 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
         {offScreen}
         <ToastHost />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

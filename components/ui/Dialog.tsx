@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
+import { Layer } from './Layer';
 import { Panel } from './Panel';
 import { Words } from './Words';
 
@@ -25,13 +26,7 @@ export function Dialog({
   children,
 }: Props): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel.onPress}
-    >
+    <Layer label={title} onDismiss={cancel.onPress}>
       <ScrollView
         style={{ backgroundColor: usePalette().scrim }}
         contentContainerStyle={styles.scrim}
@@ -51,7 +46,7 @@ export function Dialog({
           <Button kind="plain" {...cancel} />
         </Panel>
       </ScrollView>
-    </Modal>
+    </Layer>
   );
 }
 

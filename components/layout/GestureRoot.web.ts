@@ -1,0 +1,2 @@
+// A browser's gestures need no root.
+export { View as GestureRoot } from 'react-native';
