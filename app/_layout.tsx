@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppStack } from '@/components/layout/AppStack';
 import { GestureRoot } from '@/components/layout/GestureRoot';
 import { ProblemScreen } from '@/components/layout/ProblemScreen';
+import { warmUp } from '@/components/warmUp';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useSystemChrome } from '@/hooks/useSystemChrome';
 import '@/lib/i18n';
@@ -14,6 +15,7 @@ import { launch, useLaunch } from '@/store/launch';
 
 void SplashScreen.preventAutoHideAsync();
 void launch().then(SplashScreen.hideAsync);
+setTimeout(warmUp);
 
 const restart = (): void => void reloadAppAsync();
 

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { create } from 'fontkit';
 import appConfig from '@/app.config';
 import { CARD_STYLES } from '@/constants/cardStyles';
 import { PALETTES } from '@/constants/colors';
@@ -45,6 +44,9 @@ describe.each(SCHEMES)('%s', (scheme) => {
 });
 
 describe('fonts', () => {
+  // fontkit needs Node's decoder; Expo's knows only UTF-8.
+  globalThis.TextDecoder = require('node:util').TextDecoder;
+  const { create } = require('fontkit');
   const [, { fonts }] = appConfig.plugins.find((plugin) => plugin[0] === 'react-native-android-widget');
   const texts = ['vi', 'es', 'pt', 'fr', 'de', 'id'].flatMap((language) => [
     ...Object.values(require(`@/data/translations/${language}.json`)),
