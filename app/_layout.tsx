@@ -7,6 +7,7 @@ import { AppStack } from '@/components/layout/AppStack';
 import { GestureRoot } from '@/components/layout/GestureRoot';
 import { ProblemScreen } from '@/components/layout/ProblemScreen';
 import { warmUp } from '@/components/warmUp';
+import '@/hooks/useBrowserExits';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useSystemChrome } from '@/hooks/useSystemChrome';
 import '@/lib/i18n';

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { clamp, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { CARD_STYLES, cardStyleOf, type CardStyle } from '@/constants/cardStyles';
 import { useScheme } from '@/hooks/usePalette';
@@ -59,6 +59,7 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
   };
 
   function turnTo(next: number): void {
+    setIndex(next);
     carousel.current?.scrollTo({ index: next, animated });
   }
 
@@ -83,9 +84,7 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
           renderWindowSize={5}
           layout={{ type: 'parallax', offset: 56, scale: 0.88, adjacentScale: 0.76 }}
           style={size}
-          onProgressChange={(progress) =>
-            setIndex(clamp(Math.round(progress), 0, SLIDES.length - 1))
-          }
+          onSnapToItem={setIndex}
           onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
           renderItem={({ item }) => <Preview quote={quote} cardStyle={item} height={size.height} />}
         />

@@ -19,14 +19,15 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
 
 // Overlapping transactions on one handle are not atomic, so all work waits in one queue.
 const enqueue = pLimit(1);
-let handle: SQLiteDatabase | undefined;
+// A failure to open is kept too: in a browser, a second try hides its cause.
+let handle: Promise<SQLiteDatabase> | undefined;
 let migrated = false;
 
 /** Runs `work` alone and in one transaction, opening the database first if need be. */
 export function transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
   return enqueue(async () => {
     // Never closed, and never shared: on Android, collecting a second wrapper would close both.
-    const db = (handle ??= await openDatabaseAsync('daily-quotes.db', { useNewConnection: true }));
+    const db = await (handle ??= openDatabaseAsync('daily-quotes.db', { useNewConnection: true }));
     if (!migrated) await migrate(db);
     migrated = true;
     let result!: Result;
