@@ -135,7 +135,10 @@ test('the carousel sets the card’s style, and the toggle the widget’s apart 
   const { y } = await reader.button('Next style').boundingBox();
   await page.mouse.move(330, y - 120);
   await page.mouse.down();
-  await page.mouse.move(40, y - 120, { steps: 12 });
+  for (let x = 320; x >= 40; x -= 20) {
+    await page.mouse.move(x, y - 120);
+    await page.waitForTimeout(20);
+  }
   await page.mouse.up();
   await expect(page.getByText('Lagoon')).toBeVisible();
   await reader.button('Use this style').click();

@@ -80,6 +80,9 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
           ref={carousel}
           data={SLIDES}
           loop={false}
+          // Paging would spring back from a slow drag, however long.
+          snapMode="nearest"
+          snapMomentum={0.15}
           defaultIndex={opening.index}
           renderWindowSize={5}
           layout={{ type: 'parallax', offset: 56, scale: 0.88, adjacentScale: 0.76 }}
