@@ -113,12 +113,17 @@ test('Sheets: each button of Share is its own stop for a screen reader and a key
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+async function openStylePicker(reader) {
+  await reader.button('Style').click();
+  await expect(reader.button('Use this style')).toBeInViewport({ ratio: 1 });
+}
+
 test('the carousel sets the card’s style, and the toggle the widget’s apart from it', async ({
   page,
   reader,
 }) => {
   await reader.onboard();
-  await reader.button('Style').click();
+  await openStylePicker(reader);
   const forWidget = page.getByRole('switch', { name: 'Use for widget' });
   await expect(forWidget).toBeChecked();
   await reader.button('Next style').click();
@@ -126,12 +131,12 @@ test('the carousel sets the card’s style, and the toggle the widget’s apart 
   await forWidget.click();
   await expect(forWidget).toBeChecked();
 
-  // Hovering waits until the second slide has come to rest.
-  await page
+  const secondSlide = page
     .getByRole('dialog')
     .getByText(await reader.quote.textContent())
-    .nth(1)
-    .hover();
+    .nth(1);
+  const centre = () => secondSlide.boundingBox().then(({ x, width }) => Math.round(x + width / 2));
+  await expect.poll(centre).toBe(195);
   const { y } = await reader.button('Next style').boundingBox();
   await page.mouse.move(330, y - 120);
   await page.mouse.down();
@@ -146,7 +151,7 @@ test('the carousel sets the card’s style, and the toggle the widget’s apart 
 
   await page.reload();
   await expect(reader.quote).toHaveCSS('font-family', /Quicksand/);
-  await reader.button('Style').click();
+  await openStylePicker(reader);
   await expect(forWidget).not.toBeChecked();
   await reader.button('Previous style').click();
   await expect(forWidget).toBeChecked();

@@ -87,6 +87,7 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
           renderWindowSize={5}
           layout={{ type: 'parallax', offset: 56, scale: 0.88, adjacentScale: 0.76 }}
           style={size}
+          itemSize={size.width}
           onSnapToItem={setIndex}
           onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
           renderItem={({ item }) => <Preview quote={quote} cardStyle={item} height={size.height} />}
