@@ -1,8 +1,7 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { Carousel } from 'react-native-reanimated-carousel';
 import { CARD_STYLES, cardStyleOf, type CardStyle } from '@/constants/cardStyles';
 import { useScheme } from '@/hooks/usePalette';
 import type { Quote } from '@/lib/library/quotes';
@@ -47,11 +46,11 @@ function Preview({
 export function StylePicker({ quote }: { quote: Quote }): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
-  const animated = !useReducedMotion();
   const { cardStyleId, widgetStyleId } = useSettings();
   const [opening] = useState({ index: SLIDES.indexOf(cardStyleOf(cardStyleId)), widgetStyleId });
   const [index, setIndex] = useState(opening.index);
-  const carousel = useRef<CarouselRef>(null);
+  // The arrows start the carousel afresh at a slide, since it drops a scroll asked for as it opens.
+  const [start, setStart] = useState({ index, count: 0 });
   const { id } = SLIDES[index] ?? CARD_STYLES[0];
   const size = {
     width: Math.min(window.width, SHEET_MAX_WIDTH),
@@ -60,7 +59,7 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
 
   function turnTo(next: number): void {
     setIndex(next);
-    carousel.current?.scrollTo({ index: next, animated });
+    setStart({ index: next, count: start.count + 1 });
   }
 
   // The widget always has a style: switched off, it goes back to its former one, else to another.
@@ -77,17 +76,16 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
     <Sheet title={t('style.title')}>
       <View aria-hidden style={styles.fullWidth}>
         <Carousel
-          ref={carousel}
+          key={start.count}
           data={SLIDES}
           loop={false}
           // Paging would spring back from a slow drag, however long.
           snapMode="nearest"
           snapMomentum={0.15}
-          defaultIndex={opening.index}
+          defaultIndex={start.index}
           renderWindowSize={5}
           layout={{ type: 'parallax', offset: 56, scale: 0.88, adjacentScale: 0.76 }}
           style={size}
-          itemSize={size.width}
           onSnapToItem={setIndex}
           onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
           renderItem={({ item }) => <Preview quote={quote} cardStyle={item} height={size.height} />}
