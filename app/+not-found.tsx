@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ProblemScreen } from '@/components/layout/ProblemScreen';
+import { useText } from '@/hooks/useText';
 
 export default function NotFound(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <ProblemScreen
       message={t('problem.notFound')}

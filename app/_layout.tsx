@@ -2,7 +2,6 @@ import { reloadAppAsync } from 'expo';
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppStack } from '@/components/layout/AppStack';
 import { GestureRoot } from '@/components/layout/GestureRoot';
 import { ProblemScreen } from '@/components/layout/ProblemScreen';
@@ -10,7 +9,7 @@ import { warmUp } from '@/components/warmUp';
 import '@/hooks/useBrowserExits';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useSystemChrome } from '@/hooks/useSystemChrome';
-import '@/lib/i18n';
+import { useText } from '@/hooks/useText';
 import { report } from '@/lib/report';
 import { launch, useLaunch } from '@/store/launch';
 
@@ -21,7 +20,7 @@ setTimeout(warmUp);
 const restart = (): void => void reloadAppAsync();
 
 export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   useEffect(() => report(error), [error]);
   return (
     <ProblemScreen
@@ -32,7 +31,7 @@ export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
 }
 
 export default function Root(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const state = useLaunch();
   useSystemChrome();
   return (

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { QuoteList } from '@/components/quotes/QuoteList';
 import { QuoteRow } from '@/components/quotes/QuoteRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useOutcome } from '@/hooks/useOutcome';
+import { useText } from '@/hooks/useText';
 import { pastDates } from '@/lib/picks/settle';
 
 export default function History(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { dateText } = useDateFormats();
   const settled = useOutcome('settled');
   return (

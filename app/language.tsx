@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, Scrolling } from '@/components/layout/Screen';
 import { LanguageList } from '@/components/settings/LanguageList';
+import { useText } from '@/hooks/useText';
 
 export default function Language(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen title={t('settings.language')} back="back">
       <Scrolling>

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReminderStep } from '@/components/onboarding/ReminderStep';
 import { StepFrame } from '@/components/onboarding/StepFrame';
 import { LanguageList } from '@/components/settings/LanguageList';
 import { TopicGrid } from '@/components/settings/TopicGrid';
+import { useText } from '@/hooks/useText';
 import { changeSettings } from '@/store/settings';
 
 const STEPS = ['language', 'topics', 'reminder'] as const;
@@ -11,7 +11,7 @@ const STEPS = ['language', 'topics', 'reminder'] as const;
 const finish = (): void => void changeSettings({ onboardingDone: true });
 
 export default function Onboarding(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [index, setIndex] = useState(0);
   const step = STEPS[index] ?? 'language';
   return (

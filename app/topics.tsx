@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, Scrolling } from '@/components/layout/Screen';
 import { TopicGrid } from '@/components/settings/TopicGrid';
 import { Words } from '@/components/ui/Words';
+import { useText } from '@/hooks/useText';
 
 export default function Topics(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen title={t('settings.topics')} back="back">
       <Scrolling>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { QuoteList } from '@/components/quotes/QuoteList';
@@ -7,12 +6,13 @@ import { TopicChips } from '@/components/quotes/TopicChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
 import { useSearch } from '@/hooks/useSearch';
+import { useText } from '@/hooks/useText';
 import type { SearchFilter } from '@/lib/library/search';
 
 const NO_FILTER: SearchFilter = { query: '', topicId: null };
 
 export default function Browse(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [filter, setFilter] = useState(NO_FILTER);
   const found = useSearch(filter);
   const clear = { label: t('browse.clear'), onPress: () => setFilter(NO_FILTER) };

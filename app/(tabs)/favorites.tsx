@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDeferredParts } from '@/components/deferred';
 import { Screen } from '@/components/layout/Screen';
 import { QuoteList } from '@/components/quotes/QuoteList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFavoriteRefs } from '@/hooks/useFavoriteRefs';
+import { useText } from '@/hooks/useText';
 
 export default function Favorites(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const refs = useFavoriteRefs();
   const parts = useDeferredParts(true);
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TodayBar } from '@/components/quotes/TodayBar';
 import { TodayCard } from '@/components/quotes/TodayCard';
@@ -7,10 +6,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useOutcome } from '@/hooks/useOutcome';
 import { useQuote } from '@/hooks/useQuote';
+import { useText } from '@/hooks/useText';
 import { refresh } from '@/lib/refresh';
 
 export default function Today(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { dateText } = useDateFormats();
   const settled = useOutcome('settled');
   const failure = useOutcome('failure');

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { QuoteList } from '@/components/quotes/QuoteList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,11 +7,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import { useOwnQuotes } from '@/store/ownQuotes';
 import { changeSettings, useSettings } from '@/store/settings';
 
 export default function Mine(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { button, onButton } = usePalette();
   const ownQuotes = useOwnQuotes();
   const included = useSettings((settings) => settings.includeUserQuotes);

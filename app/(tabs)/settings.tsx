@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, Scrolling } from '@/components/layout/Screen';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { Section } from '@/components/settings/Section';
@@ -9,10 +8,11 @@ import { ThemeChoices } from '@/components/settings/ThemeChoices';
 import { WidgetHelp } from '@/components/settings/WidgetHelp';
 import { Row } from '@/components/ui/Row';
 import { LANGUAGES } from '@/constants/languages';
+import { useText } from '@/hooks/useText';
 import { useSettings } from '@/store/settings';
 
 export default function Settings(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useSettings((settings) => settings.language);
   const count = useSettings((settings) => settings.selectedTopicIds.length);
   return (

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { MissingQuote } from '@/components/quotes/MissingQuote';
 import { OwnQuoteActions } from '@/components/quotes/OwnQuoteActions';
 import { ReadingCard } from '@/components/quotes/ReadingCard';
 import { useQuote } from '@/hooks/useQuote';
+import { useText } from '@/hooks/useText';
 import { useOwnQuotes } from '@/store/ownQuotes';
 
 export default function QuoteDetail(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { ref } = useLocalSearchParams<{ ref: string }>();
   const quote = useQuote(ref);
   const own = useOwnQuotes((quotes) => quotes.get(ref));

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAd } from '@/hooks/useAd';
+import { useText } from '@/hooks/useText';
 import { AD_SIZE, type AdPlacement } from '@/lib/ads/types';
 import { Quietly } from '../ui/Quietly';
 import { Words } from '../ui/Words';
 
 /** With no banner it is an empty view: no height, and nothing for a screen reader. */
 export function AdSlot({ placement }: { placement: AdPlacement }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const banner = useAd(placement);
   return (
     <View testID="ad-slot">

@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useText } from '@/hooks/useText';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen, Scrolling } from './Screen';
 
 type Props = Omit<ComponentProps<typeof EmptyState>, 'icon'>;
 
 export function ProblemScreen(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen title={t('appName')}>
       <Scrolling>

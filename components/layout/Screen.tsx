@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import { IconButton } from '../ui/IconButton';
 import { Words } from '../ui/Words';
 
@@ -23,7 +23,7 @@ export function goBack(): void {
 }
 
 export function Screen({ title, inTabs, back, action, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const insets = useSafeAreaInsets();
   const frame = {
     backgroundColor: usePalette().background,

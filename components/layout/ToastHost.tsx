@@ -1,8 +1,8 @@
 import { toast, Toasts, ToastPosition } from '@backpackapp-io/react-native-toast';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import { i18n } from '@/lib/i18n';
 import { clearMessage, useOverlays, type Message } from '@/store/overlays';
 import { Tappable } from '../ui/Tappable';
@@ -19,7 +19,7 @@ function ToastBody({
   message: Message;
   width?: number;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View role="alert" style={[styles.toast, { width, backgroundColor: usePalette().text }]}>
       <Words tone="background" style={styles.words}>

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useReminderBlock } from '@/hooks/useReminderBlock';
+import { useText } from '@/hooks/useText';
 import { MORNING } from '@/lib/reminders/rules';
 import { showMessage } from '@/store/overlays';
 import { askPermission, removeReminder, saveReminder, useReminders } from '@/store/reminders';
@@ -10,7 +10,7 @@ import { Row } from '../ui/Row';
 import { Toggle } from '../ui/Toggle';
 
 export function ReminderStep({ moveOn }: { moveOn: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const reminder = useReminders(({ reminders }) => reminders[0]);
   const unsupported = useReminderBlock() === 'unsupported';
   const label = t('onboarding.reminderSwitch', { time: useDateFormats().timeText(MORNING) });

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useText } from '@/hooks/useText';
 import { Screen, Scrolling } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -26,7 +26,7 @@ export function StepFrame({
   onNext,
   children,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
 
   useEffect(() => {
     if (!onBack || Platform.OS !== 'android') return;

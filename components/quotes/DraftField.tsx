@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useText } from '@/hooks/useText';
 import type { DraftFault } from '@/lib/library/draft';
 import { Field } from '../ui/Field';
 import { Words } from '../ui/Words';
@@ -9,7 +9,7 @@ type Props = TextInputProps & { label: string; fault?: DraftFault };
 
 /** It has no `maxLength`, which would cut a paste silently. */
 export function DraftField({ label, fault, ...rest }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View style={styles.box}>
       <Words variant="small" tone="muted">

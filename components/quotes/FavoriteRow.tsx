@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import type { QuoteRef } from '@/lib/library/quotes';
 import { unfavoriteWithUndo } from '@/store/favorites';
 import { Icon } from '../ui/Icon';
@@ -11,7 +11,7 @@ import { QuoteRow } from './QuoteRow';
 
 /** A favorite's row. A swipe either way removes it, and so does its heart. */
 function FavoriteRow({ quoteRef }: { quoteRef: QuoteRef }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { gold, danger } = usePalette();
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);

@@ -1,6 +1,6 @@
 import { startTransition, useOptimistic, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { useText } from '@/hooks/useText';
 import { feelHeart } from '@/lib/haptics';
 import type { QuoteRef } from '@/lib/library/quotes';
 import { favorite, unfavorite, useFavorites } from '@/store/favorites';
@@ -18,7 +18,7 @@ async function spring(scale: Animated.Value): Promise<void> {
 }
 
 export function Heart({ quoteRef, color }: { quoteRef: QuoteRef; color: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   // Shown at once, and put back if the write fails.
   const [kept, showKept] = useOptimistic(useFavorites((favorites) => favorites.has(quoteRef)));
   const [scale] = useState(() => new Animated.Value(1));

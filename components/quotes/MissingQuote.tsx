@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useText } from '@/hooks/useText';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from '../ui/EmptyState';
 
 export function MissingQuote(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen title={t('quote.title')} back="back">
       <EmptyState

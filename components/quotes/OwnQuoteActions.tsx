@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useText } from '@/hooks/useText';
 import { removeOwnQuote } from '@/store/ownQuotes';
 import { goBack } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 
 export function OwnQuoteActions({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [confirming, setConfirming] = useState(false);
 
   async function remove(): Promise<void> {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useDraft } from '@/hooks/useDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useText } from '@/hooks/useText';
 import type { OwnQuote } from '@/lib/library/quotes';
 import { Screen, Scrolling } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -13,7 +13,7 @@ import { DraftField } from './DraftField';
 import { TopicChips } from './TopicChips';
 
 export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { draft, faults, unsaved, saved, edit, save } = useDraft(existing);
   const guard = useLeaveGuard(unsaved);
 

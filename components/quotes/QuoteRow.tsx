@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useQuote } from '@/hooks/useQuote';
+import { useText } from '@/hooks/useText';
 import type { QuoteRef } from '@/lib/library/quotes';
 import { useSettings } from '@/store/settings';
 import { usePanelStyle } from '../ui/Panel';
@@ -27,7 +27,7 @@ export function QuoteRow({
   ignoresPress,
   children,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const quote = useQuote(quoteRef);
   const scale = useSettings((settings) => settings.textScale);
 

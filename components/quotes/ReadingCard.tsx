@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { cardStyleOf } from '@/constants/cardStyles';
 import { useScheme } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import type { Quote } from '@/lib/library/quotes';
 import { openSheet } from '@/store/overlays';
 import { useSettings } from '@/store/settings';
@@ -24,7 +24,7 @@ type Props = {
 
 /** The full card with its actions. What does not fit scrolls inside it. */
 export function ReadingCard({ quote, on, steadyHeight }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const cardStyle = cardStyleOf(useSettings((settings) => settings.cardStyleId));
   const scale = useSettings((settings) => settings.textScale);
   const colors = cardStyle[useScheme()];

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useText } from '@/hooks/useText';
 import type { Progress } from '@/lib/picks/progress';
 import { Icon } from '../ui/Icon';
 import { usePanelStyle } from '../ui/Panel';
@@ -11,7 +11,7 @@ import { Words } from '../ui/Words';
 
 /** How far the reader is through the pool, and the way to History. */
 export function TodayBar({ progress }: { progress: Progress }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const pill = [usePanelStyle(), styles.pill];
   return (
     <View style={styles.bar}>

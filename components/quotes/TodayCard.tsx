@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useText } from '@/hooks/useText';
 import type { Quote } from '@/lib/library/quotes';
 import { AdSlot } from '../ads/AdSlot';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,7 +12,7 @@ const CARD_BORDERS = 2;
 
 /** A banner takes its room from the card's lower edge, while the card's words keep their place. */
 export function TodayCard({ quote }: { quote: Quote | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [steadyHeight, setSteadyHeight] = useState<number>();
   return (
     <View

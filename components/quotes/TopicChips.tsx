@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 import { TOPIC_IDS, type TopicId } from '@/constants/topics';
+import { useText } from '@/hooks/useText';
 import { Chip, ChipGroup } from '../ui/Chip';
 
 type Props = Pick<ViewProps, 'style'> & {
@@ -10,7 +10,7 @@ type Props = Pick<ViewProps, 'style'> & {
 };
 
 export function TopicChips({ chosen, onPress, style }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <ChipGroup aria-label={t('settings.topics')} style={style}>
       {TOPIC_IDS.map((id) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { useText } from '@/hooks/useText';
 import type { Reminder } from '@/lib/db/reminders';
 import { removeReminder, switchReminder } from '@/store/reminders';
 import { IconButton } from '../ui/IconButton';
@@ -13,7 +13,7 @@ import { Words } from '../ui/Words';
 type Props = { reminder: Reminder; blocked: boolean; onEdit: () => void };
 
 export function ReminderRow({ reminder, blocked, onEdit }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const time = useDateFormats().timeText(reminder.time);
   return (
     <Panel testID="reminder-row" style={styles.row}>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useOutcome } from '@/hooks/useOutcome';
 import { useReminderBlock } from '@/hooks/useReminderBlock';
+import { useText } from '@/hooks/useText';
 import type { WallTime } from '@/lib/clock';
 import type { Reminder } from '@/lib/db/reminders';
 import { MAX_REMINDERS, suggestTime } from '@/lib/reminders/rules';
@@ -19,7 +19,7 @@ import { ReminderRow } from './ReminderRow';
 import { TimeDialog } from './TimeDialog';
 
 function NextReminder(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const { dateText, timeText } = useDateFormats();
   const today = useOutcome('settled')?.today;
   const next = useOutcome('reminders')?.next;
@@ -33,7 +33,7 @@ function NextReminder(): ReactElement | null {
 }
 
 export function ReminderSettings(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const reminders = useReminders((state) => state.reminders);
   const block = useReminderBlock();
   const [editing, setEditing] = useState<Reminder | 'new' | null>(null);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useText } from '@/hooks/useText';
 import type { WallTime } from '@/lib/clock';
 import { Dialog } from '../ui/Dialog';
 import { TimeField } from './TimeField';
@@ -8,7 +8,7 @@ type Props = { initial: WallTime; onChoose: (time: WallTime) => void; onCancel: 
 
 /** On Android the system's picker is a dialog of its own: see the twin. */
 export function TimeDialog({ initial, onChoose, onCancel }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [time, setTime] = useState(initial);
   return (
     <Dialog

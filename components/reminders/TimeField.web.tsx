@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import type { WallTime } from '@/lib/clock';
 
 type Props = { time: WallTime; onChange: (time: WallTime) => void };
 
 export function TimeField({ time, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { text, background, border } = usePalette();
   return (
     <input

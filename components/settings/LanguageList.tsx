@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LANGUAGE_CODES, LANGUAGES } from '@/constants/languages';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import { feelChoice } from '@/lib/haptics';
 import { changeSettings, useSettings } from '@/store/settings';
 import { Icon } from '../ui/Icon';
@@ -11,7 +11,7 @@ import { Tappable } from '../ui/Tappable';
 import { Words } from '../ui/Words';
 
 export function LanguageList(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const chosen = useSettings((settings) => settings.language);
   const { gold, goldTint } = usePalette();
   const panel = usePanelStyle();

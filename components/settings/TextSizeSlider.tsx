@@ -1,9 +1,9 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TEXT_SCALES } from '@/constants/typography';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import { changeSettings, useSettings } from '@/store/settings';
 import { IconButton } from '../ui/IconButton';
 import { Panel } from '../ui/Panel';
@@ -13,7 +13,7 @@ const LAST_STEP = TEXT_SCALES.length - 1;
 
 /** The buttons beside the slider serve a keyboard, which the slider ignores in a browser. */
 export function TextSizeSlider(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { gold, muted } = usePalette();
   const scale = useSettings((settings) => settings.textScale);
   const step = TEXT_SCALES.findIndex((choice) => choice === scale);

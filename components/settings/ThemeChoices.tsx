@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ThemeChoice } from '@/constants/colors';
+import { useText } from '@/hooks/useText';
 import { changeSettings, useSettings } from '@/store/settings';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Panel } from '../ui/Panel';
@@ -9,7 +9,7 @@ import { Words } from '../ui/Words';
 const CHOICES: ThemeChoice[] = ['light', 'dark', 'system'];
 
 export function ThemeChoices(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const chosen = useSettings((settings) => settings.theme);
   return (
     <Panel>

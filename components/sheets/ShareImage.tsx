@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { cardStyleOf } from '@/constants/cardStyles';
 import { useScheme } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import type { Quote } from '@/lib/library/quotes';
 import { IMAGE_SIZES, type ImageShape } from '@/lib/share/shapes';
 import { useSettings } from '@/store/settings';
@@ -27,7 +27,7 @@ type Props = {
 };
 
 export function ShareImage({ quote, shape, width, ref, onFitted }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const cardStyle = cardStyleOf(useSettings((settings) => settings.cardStyleId));
   const colors = cardStyle[useScheme()];
   const [fit, setFit] = useState(1);

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useText } from '@/hooks/useText';
 import { withCredit, type Quote } from '@/lib/library/quotes';
 import { report } from '@/lib/report';
 import { shareImage, shareText } from '@/lib/share/send';
@@ -24,7 +24,7 @@ async function shareAsText({ text, author }: Quote): Promise<void> {
 }
 
 export function ShareSheet({ quote }: { quote: Quote }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [shape, setShape] = useState<ImageShape>('story');
   const [sharing, setSharing] = useState(false);
   const image = useRef<View>(null);

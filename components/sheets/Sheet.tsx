@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import { closeSheet } from '@/store/overlays';
 import { ToastHost } from '../layout/ToastHost';
 import { IconButton } from '../ui/IconButton';
@@ -29,7 +29,7 @@ type Props = {
 };
 
 export function Sheet({ title, children, offScreen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const slideAway = (): void => sheet.current?.close();

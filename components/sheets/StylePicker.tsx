@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { CARD_STYLES, cardStyleOf, type CardStyle } from '@/constants/cardStyles';
 import { useScheme } from '@/hooks/usePalette';
+import { useText } from '@/hooks/useText';
 import type { Quote } from '@/lib/library/quotes';
 import { closeSheet } from '@/store/overlays';
 import { changeSettings, useSettings } from '@/store/settings';
@@ -44,7 +44,7 @@ function Preview({
 }
 
 export function StylePicker({ quote }: { quote: Quote }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const window = useWindowDimensions();
   const { cardStyleId, widgetStyleId } = useSettings();
   const [opening] = useState({ index: SLIDES.indexOf(cardStyleOf(cardStyleId)), widgetStyleId });
