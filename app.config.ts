@@ -110,7 +110,7 @@ const config: ExpoConfig = {
     './plugins/withoutPush.ts',
     './plugins/withMidnightReceiver.ts',
     './plugins/withOfflineRelease.ts',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-notifications', { icon: './assets/images/notification.png', color: '#B8975A' }],
     [

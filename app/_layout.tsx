@@ -5,7 +5,6 @@ import { useEffect, type ReactElement } from 'react';
 import { AppStack } from '@/components/layout/AppStack';
 import { GestureRoot } from '@/components/layout/GestureRoot';
 import { ProblemScreen } from '@/components/layout/ProblemScreen';
-import { warmUp } from '@/components/warmUp';
 import '@/hooks/useBrowserExits';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useSystemChrome } from '@/hooks/useSystemChrome';
@@ -14,8 +13,7 @@ import { report } from '@/lib/report';
 import { launch, useLaunch } from '@/store/launch';
 
 void SplashScreen.preventAutoHideAsync();
-void launch().then(SplashScreen.hideAsync);
-setTimeout(warmUp);
+void launch(SplashScreen.hide);
 
 const restart = (): void => void reloadAppAsync();
 
@@ -32,7 +30,8 @@ export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
 
 export default function Root(): ReactElement {
   const t = useText();
-  const state = useLaunch();
+  // The stage that brings the lists changes nothing here.
+  const state = useLaunch((stage) => (stage === 'today' ? 'ready' : stage));
   useSystemChrome();
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: usePalette().background }}>

@@ -87,6 +87,7 @@ test('the editor refuses what is out of bounds without cutting it, and a double 
   await reader.id('editor-text').fill(`  ${text} `);
   await reader.id('editor-save').evaluate((save) => [save.click(), save.click()]);
   await expect(reader.rows).toHaveText([`${text}Me`]);
+  await expect(page).toHaveURL('/mine');
   await page.reload();
   await expect(reader.rows).toHaveText([`${text}Me`]);
 });

@@ -21,7 +21,8 @@ export const refreshOutcome = createStore<RefreshOutcome>(() => ({
   reminders: null,
 }));
 
-const settle = mergeCalls(async (): Promise<boolean> => {
+/** A refresh's first half. False if the picks could not be settled. */
+export const refreshPicks = mergeCalls(async (): Promise<boolean> => {
   try {
     const settled = await transaction((db) => settlePicks(db, now(), Math.random));
     refreshOutcome.setState({ settled, failure: null });
@@ -46,18 +47,17 @@ const outlets = [
   outlet(async (settled) => refreshOutcome.setState({ reminders: await syncReminders(settled) })),
 ];
 
+/** A refresh's second half. */
+export async function feedOutlets(): Promise<void> {
+  await Promise.all(outlets.map((feed) => feed()));
+}
+
 /**
  * The one refresh path: settles the picks, then feeds the widget and the reminders from them.
  * Overlapping calls merge. It never rejects; false means that the picks could not be settled.
  */
 export async function refresh(): Promise<boolean> {
-  if (!(await settle())) return false;
-  await Promise.all(outlets.map((feed) => feed()));
+  if (!(await refreshPicks())) return false;
+  await feedOutlets();
   return true;
-}
-
-/** A refresh that resolves as soon as Today has something to draw, while the outlets go on. */
-export async function refreshForScreen(): Promise<void> {
-  void refresh();
-  await settle();
 }

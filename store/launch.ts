@@ -6,7 +6,7 @@ import { readReminders } from '@/lib/db/reminders';
 import { readSettings } from '@/lib/db/settings';
 import { loadInterfaceFonts } from '@/lib/fonts';
 import { byOwnRef } from '@/lib/library/quotes';
-import { refreshForScreen, refreshOutcome } from '@/lib/refresh';
+import { feedOutlets, refreshOutcome, refreshPicks } from '@/lib/refresh';
 import { report } from '@/lib/report';
 import { useFavorites } from './favorites';
 import { showMessage } from './overlays';
@@ -14,36 +14,51 @@ import { useOwnQuotes } from './ownQuotes';
 import { useReminders } from './reminders';
 import { prepareSettings, useSettings } from './settings';
 
-export const useLaunch = create<'loading' | 'ready' | OpenProblem>(() => 'loading');
+/** At 'today' the stores hold what Today shows, and at 'ready' everything. */
+export const useLaunch = create<'loading' | 'today' | 'ready' | OpenProblem>(() => 'loading');
 
-async function fillStores(): Promise<void> {
-  const stored = transaction((db) =>
-    Promise.all([readSettings(db), readFavorites(db), readOwnQuotes(db), readReminders(db)]),
-  );
-  const [[settings, favorites, ownQuotes, reminders]] = await Promise.all([
-    stored,
-    refreshForScreen(),
+async function loadToday(): Promise<void> {
+  await refreshPicks();
+  const { settled } = refreshOutcome.getState();
+  // The picks may fail to settle, on a full disk say, while all else can still be read.
+  const settings = settled?.settings ?? (await transaction(readSettings));
+  const [showSettings, favorites] = await Promise.all([
+    prepareSettings(settings),
+    transaction(readFavorites),
   ]);
+  showSettings();
   useFavorites.setState(favorites, true);
-  useOwnQuotes.setState(byOwnRef(ownQuotes), true);
-  useReminders.setState({ reminders });
-  (await prepareSettings(settings))();
+  if (settled) useOwnQuotes.setState(settled.ownQuotes, true);
 }
 
-export async function launch(): Promise<void> {
+async function loadLists(): Promise<void> {
+  const [ownQuotes, reminders] = await transaction((db) =>
+    Promise.all([readOwnQuotes(db), readReminders(db)]),
+  );
+  useOwnQuotes.setState(byOwnRef(ownQuotes), true);
+  useReminders.setState({ reminders });
+}
+
+/** A refresh with Today put up halfway, so that the first quote waits for nothing else. */
+export async function launch(onShown?: () => void): Promise<void> {
   const fonts = loadInterfaceFonts();
   try {
-    await Promise.all([fillStores(), fonts]);
+    await Promise.all([loadToday(), fonts]);
+    useLaunch.setState('today');
+    onShown?.();
+    await loadLists();
     useLaunch.setState('ready');
   } catch (error) {
     report(error);
-    // The stored language is out of reach, so the message is in the device's.
+    // If the stored language is out of reach, the message is in the device's.
     await Promise.all([
       prepareSettings(useSettings.getState()).then((show) => show(), report),
       fonts,
     ]);
     useLaunch.setState(openProblemOf(error));
+    onShown?.();
   }
+  await feedOutlets();
 }
 
 refreshOutcome.subscribe(({ failure }, before) => {

@@ -1,4 +1,4 @@
-import { transaction } from '@/lib/db/connection';
+import { openDatabase } from '@/lib/db/connection';
 
 // The database opens on its own thread while the router loads. Whoever needs it meets any failure.
-transaction(async () => {}).catch(() => {});
+openDatabase().catch(() => {});

@@ -1,4 +1,4 @@
-import { captureReports, onboard } from '../support/app';
+import { captureReports, draft, onboard, startProcess } from '../support/app';
 import { DAY, device } from '../support/device';
 
 const withReminder = async () => {
@@ -52,4 +52,44 @@ test('a failing widget stops neither Today nor the reminders, and is fed by the 
   device.widgetFails = false;
   await app.refresh();
   expect(device.iosWidget.entries[0].props.text).toBe(app.quoteOn().text);
+});
+
+describe('a launch on a new day', () => {
+  async function nextMorning() {
+    const app = await onboard({ library: {}, language: 'de' });
+    await app.did(app.saveOwnQuote('mine', draft('My only line')));
+    await app.did(app.favorite('user:mine'));
+    await app.did(app.addReminder('12:00'));
+    Object.assign(device, { time: device.time + DAY, iosWidget: {}, pending: new Map() });
+    const restarted = startProcess();
+    restarted.useLibrary({});
+    return restarted;
+  }
+
+  test('has all that Today shows when it is uncovered, and only then feeds the outlets', async () => {
+    const app = await nextMorning();
+    const look = () => ({
+      quote: app.quoteOn(),
+      hearted: app.useFavorites.getState().has('user:mine'),
+      widget: device.iosWidget.entries?.[0].props.text,
+      reminding: device.pending.size > 0,
+    });
+    const seen = [];
+    await app.launch(() => seen.push(look()));
+    const today = { quote: { text: 'My only line', author: 'Ich' }, hearted: true };
+    expect([...seen, look()]).toMatchObject([
+      { ...today, widget: undefined, reminding: false },
+      { ...today, widget: 'My only line', reminding: true },
+    ]);
+  });
+
+  test('on a full disk still opens the reader’s settings and lists', async () => {
+    captureReports();
+    const app = await nextMorning();
+    device.writesUntilFailure = 0;
+    await app.launch();
+    expect(app.useLaunch.getState()).toBe('ready');
+    expect(app.useSettings.getState().language).toBe('de');
+    expect([...app.useOwnQuotes.getState().keys()]).toEqual(['user:mine']);
+  });
 });

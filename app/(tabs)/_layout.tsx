@@ -1,15 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useEffect, type ReactElement } from 'react';
-import { loadDeferredParts } from '@/components/deferred';
+import type { ReactElement } from 'react';
+import { awaitLists } from '@/components/layout/awaitLists';
 import { TabBar } from '@/components/layout/TabBar';
-
-const PRELOAD_AFTER_MS = 150;
+import { usePalette } from '@/hooks/usePalette';
 
 export default function TabsLayout(): ReactElement {
-  useEffect(() => {
-    const timer = setTimeout(loadDeferredParts, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  const sceneStyle = { backgroundColor: usePalette().background };
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, sceneStyle }}
+      screenLayout={awaitLists}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }

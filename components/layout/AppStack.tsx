@@ -4,6 +4,7 @@ import { useKeepFresh } from '@/hooks/useKeepFresh';
 import { usePalette } from '@/hooks/usePalette';
 import { scheduler } from '@/lib/reminders/scheduler';
 import { useSettings } from '@/store/settings';
+import { awaitLists } from './awaitLists';
 import { Overlays } from './Overlays';
 
 export function AppStack(): ReactElement {
@@ -14,7 +15,10 @@ export function AppStack(): ReactElement {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle }}>
+      <Stack
+        screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle }}
+        screenLayout={awaitLists}
+      >
         <Stack.Protected guard={onboardingDone}>
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="today" options={{ animation: 'none' }} />

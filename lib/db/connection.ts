@@ -19,15 +19,19 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
 
 // Overlapping transactions on one handle are not atomic, so all work waits in one queue.
 const enqueue = pLimit(1);
-// A failure to open is kept too: in a browser, a second try hides its cause.
 let handle: Promise<SQLiteDatabase> | undefined;
 let migrated = false;
+
+/** A failure to open is kept too: in a browser, a second try hides its cause. */
+export function openDatabase(): Promise<SQLiteDatabase> {
+  // Never closed, and never shared: on Android, collecting a second wrapper would close both.
+  return (handle ??= openDatabaseAsync('daily-quotes.db', { useNewConnection: true }));
+}
 
 /** Runs `work` alone and in one transaction, opening the database first if need be. */
 export function transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
   return enqueue(async () => {
-    // Never closed, and never shared: on Android, collecting a second wrapper would close both.
-    const db = await (handle ??= openDatabaseAsync('daily-quotes.db', { useNewConnection: true }));
+    const db = await openDatabase();
     if (!migrated) await migrate(db);
     migrated = true;
     let result!: Result;

@@ -8,7 +8,12 @@ type PackFiles = {
   strings: object;
 };
 
-export type LanguagePack = Omit<PackFiles, 'strings'> & { language: Language; t: TFunction };
+export type LanguagePack = Omit<PackFiles, 'strings'> & {
+  language: Language;
+  t: TFunction;
+  /** The credit of an own quote with no author, looked up once for a search of thousands. */
+  me: string;
+};
 
 const PACK_FILES: Record<Exclude<Language, 'en'>, () => Promise<PackFiles>> = {
   vi: () => import('./packs/vi'),
@@ -23,12 +28,12 @@ const PACK_FILES: Record<Exclude<Language, 'en'>, () => Promise<PackFiles>> = {
   zh: () => import('./packs/zh'),
 };
 
-export const ENGLISH_PACK: LanguagePack = {
-  language: 'en',
-  translations: {},
-  authors: {},
-  t: i18n.getFixedT('en'),
-};
+function packOf(language: Language, translations = {}, authors = {}): LanguagePack {
+  const t = i18n.getFixedT(language);
+  return { language, translations, authors, t, me: t('quote.me') };
+}
+
+export const ENGLISH_PACK = packOf('en');
 
 let loaded = ENGLISH_PACK;
 
@@ -38,6 +43,6 @@ export async function loadLanguagePack(language: Language): Promise<LanguagePack
   if (loaded.language === language) return loaded;
   const { translations, authors, strings } = await PACK_FILES[language]();
   i18n.addResourceBundle(language, 'translation', strings);
-  loaded = { language, translations, authors, t: i18n.getFixedT(language) };
+  loaded = packOf(language, translations, authors);
   return loaded;
 }

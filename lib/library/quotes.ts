@@ -34,7 +34,7 @@ export function byOwnRef(quotes: OwnQuote[]): Map<QuoteRef, OwnQuote> {
 export function findQuote(ref: QuoteRef, pack: LanguagePack, ownQuotes: OwnQuotes): Quote | null {
   const own = ownQuotes.get(ref);
   if (own) {
-    return { ref, text: own.text, author: own.author ?? pack.t('quote.me'), topicId: own.topicId };
+    return { ref, text: own.text, author: own.author ?? pack.me, topicId: own.topicId };
   }
   const entry = LIBRARY.get(ref);
   if (!entry) return null;

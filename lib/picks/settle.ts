@@ -27,7 +27,12 @@ export async function settlePicks(
   { date: today, instant }: Moment,
   random: () => number,
 ): Promise<Settled> {
-  const settings = await readSettings(db);
+  const [settings, ownTopics, picks, basis] = await Promise.all([
+    readSettings(db),
+    readOwnQuoteTopics(db),
+    readPicks(db),
+    readPlanBasis(db),
+  ]);
   if (!settings.onboardingDone) {
     return {
       today,
@@ -38,11 +43,6 @@ export async function settlePicks(
     };
   }
 
-  const [ownTopics, picks, basis] = await Promise.all([
-    readOwnQuoteTopics(db),
-    readPicks(db),
-    readPlanBasis(db),
-  ]);
   const pool = eligiblePool(settings, ownTopics);
   const poolKey = pool.join();
   const samePool = basis?.pool === poolKey;
