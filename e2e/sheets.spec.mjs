@@ -113,10 +113,28 @@ test('Sheets: each button of Share is its own stop for a screen reader and a key
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+async function centreOfSecondSlide(page, reader) {
+  const slides = page.getByRole('dialog').getByText(await reader.quote.textContent());
+  const { x, width } = await slides.nth(1).boundingBox();
+  return Math.round(x + width / 2);
+}
+
 async function openStylePicker(reader) {
   await reader.button('Style').click();
   await expect(reader.button('Use this style')).toBeInViewport({ ratio: 1 });
 }
+
+test('quick taps on the carousel’s arrows end at the style that is named', async ({
+  page,
+  reader,
+}) => {
+  await reader.onboard();
+  await openStylePicker(reader);
+  for (const arrow of ['Next', 'Previous', 'Next', 'Next', 'Previous'])
+    await reader.button(`${arrow} style`).dispatchEvent('click');
+  await expect.poll(() => centreOfSecondSlide(page, reader)).toBe(195);
+  await expect(page.getByText('2 / 12')).toBeVisible();
+});
 
 test('the carousel sets the card’s style, and the toggle the widget’s apart from it', async ({
   page,
@@ -131,12 +149,7 @@ test('the carousel sets the card’s style, and the toggle the widget’s apart 
   await forWidget.click();
   await expect(forWidget).toBeChecked();
 
-  const secondSlide = page
-    .getByRole('dialog')
-    .getByText(await reader.quote.textContent())
-    .nth(1);
-  const centre = () => secondSlide.boundingBox().then(({ x, width }) => Math.round(x + width / 2));
-  await expect.poll(centre).toBe(195);
+  await expect.poll(() => centreOfSecondSlide(page, reader)).toBe(195);
   const { y } = await reader.button('Next style').boundingBox();
   await page.mouse.move(330, y - 120);
   await page.mouse.down();
