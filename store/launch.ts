@@ -22,11 +22,11 @@ async function loadToday(): Promise<void> {
   const { settled } = refreshOutcome.getState();
   // The picks may fail to settle, on a full disk say, while all else can still be read.
   const settings = settled?.settings ?? (await transaction(readSettings));
-  const [showSettings, favorites] = await Promise.all([
+  const [prepared, favorites] = await Promise.all([
     prepareSettings(settings),
     transaction(readFavorites),
   ]);
-  showSettings();
+  useSettings.setState(prepared);
   useFavorites.setState(favorites, true);
   if (settled) useOwnQuotes.setState(settled.ownQuotes, true);
 }
@@ -52,7 +52,7 @@ export async function launch(onShown?: () => void): Promise<void> {
     report(error);
     // If the stored language is out of reach, the message is in the device's.
     await Promise.all([
-      prepareSettings(useSettings.getState()).then((show) => show(), report),
+      prepareSettings(useSettings.getState()).then(useSettings.setState, report),
       fonts,
     ]);
     useLaunch.setState(openProblemOf(error));

@@ -3,31 +3,28 @@ import { TOPIC_IDS, type TopicId } from '@/constants/topics';
 import { transaction } from '@/lib/db/connection';
 import { firstSettings, writeSettings, type Settings } from '@/lib/db/settings';
 import { loadCardFonts } from '@/lib/fonts';
-import { i18n } from '@/lib/i18n';
 import { ENGLISH_PACK, loadLanguagePack, type LanguagePack } from '@/lib/library/languagePack';
 import { refresh } from '@/lib/refresh';
 import { showMessage } from './overlays';
 import { saving } from './saving';
 
-export const useSettings = create<Settings & { pack: LanguagePack }>(() => ({
+type ShownSettings = Settings & { pack: LanguagePack };
+
+export const useSettings = create<ShownSettings>(() => ({
   ...firstSettings(),
   pack: ENGLISH_PACK,
 }));
 
-/** Loads the language and fonts that the settings need, and returns the step that shows them. */
-export async function prepareSettings(settings: Settings): Promise<() => void> {
+/** Loads the language and fonts that the settings need before they can be shown. */
+export async function prepareSettings(settings: Settings): Promise<ShownSettings> {
   const [pack] = await Promise.all([loadLanguagePack(settings.language), loadCardFonts(settings)]);
-  return () => {
-    if (i18n.language !== settings.language) void i18n.changeLanguage(settings.language);
-    useSettings.setState({ ...settings, pack });
-  };
+  return { ...settings, pack };
 }
 
 async function applyChange(change: Partial<Settings>): Promise<void> {
-  const settings = { ...useSettings.getState(), ...change };
-  const show = await prepareSettings(settings);
+  const settings = await prepareSettings({ ...useSettings.getState(), ...change });
   await transaction((db) => writeSettings(db, settings));
-  show();
+  useSettings.setState(settings);
   void refresh();
 }
 

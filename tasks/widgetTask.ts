@@ -1,7 +1,7 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 import { now } from '@/lib/clock';
 import { firstSettings } from '@/lib/db/settings';
-import { i18n } from '@/lib/i18n';
+import { latestPack } from '@/lib/library/languagePack';
 import { refresh } from '@/lib/refresh';
 import { report } from '@/lib/report';
 import { widgetFace } from '@/lib/widget/face';
@@ -29,7 +29,8 @@ export async function runWidgetTask({
   // The midnight receiver also starts this task for no widget, to keep the reminders going.
   if (widgetInfo.widgetName) {
     const face =
-      faceOn(now().date, storedTimeline()) ?? widgetFace(undefined, firstSettings(), i18n.t);
+      faceOn(now().date, storedTimeline()) ??
+      widgetFace(undefined, firstSettings(), latestPack().t);
     renderWidget(drawAndroidWidget(face, widgetInfo));
   }
   await refresh();

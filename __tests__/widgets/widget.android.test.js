@@ -180,6 +180,16 @@ test('with no widget placed, the midnight task still moves the reminders to a ne
   expect(device.drawn.size).toBe(0);
 });
 
+test('the midnight task keeps the notification channel’s name in the reader’s language', async () => {
+  const app = await onboard({ language: 'de' });
+  await app.did(app.addReminder('23:00'));
+  await inNewProcess({});
+  expect(require('expo-notifications').setNotificationChannelAsync).toHaveBeenLastCalledWith(
+    'daily-quote',
+    expect.objectContaining({ name: require('@/data/strings/de.json').notification.channel }),
+  );
+});
+
 test('without the native module, as in Expo Go, the app runs and the widget is unavailable', async () => {
   const app = startProcess({ widgets: false });
   await app.open();

@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
-import { i18n } from '@/lib/i18n';
 import { clearMessage, useOverlays, type Message } from '@/store/overlays';
 import { Tappable } from '../ui/Tappable';
 import { Words } from '../ui/Words';
@@ -43,18 +42,19 @@ function ToastBody({
 }
 
 export function ToastHost(): ReactElement {
+  const t = useText();
   const message = useOverlays((overlays) => overlays.message);
 
   useEffect(() => {
     if (!message) return;
-    const id = toast(i18n.t(message.key), {
+    const id = toast(t(message.key), {
       duration: SHOWN_FOR_MS,
       position: ToastPosition.BOTTOM,
       customToast: ({ width }) => <ToastBody message={message} width={width} />,
       onHide: () => useOverlays.getState().message === message && clearMessage(),
     });
     return () => toast.remove(id);
-  }, [message]);
+  }, [message, t]);
 
   return <Toasts preventScreenReaderFromHiding extraInsets={LIFT} />;
 }

@@ -35,14 +35,20 @@ function packOf(language: Language, translations = {}, authors = {}): LanguagePa
 
 export const ENGLISH_PACK = packOf('en');
 
-let loaded = ENGLISH_PACK;
+let latest = ENGLISH_PACK;
+
+/** The pack that was last asked for, which is the reader's even in a task with no screen. */
+export const latestPack = (): LanguagePack => latest;
+
+async function readPack(language: Language): Promise<LanguagePack> {
+  if (language === 'en') return ENGLISH_PACK;
+  const { translations, authors, strings } = await PACK_FILES[language]();
+  i18n.addResourceBundle(language, 'translation', strings);
+  return packOf(language, translations, authors);
+}
 
 /** Loads one language's quotes, author names and interface text. English is always there. */
 export async function loadLanguagePack(language: Language): Promise<LanguagePack> {
-  if (language === 'en') return ENGLISH_PACK;
-  if (loaded.language === language) return loaded;
-  const { translations, authors, strings } = await PACK_FILES[language]();
-  i18n.addResourceBundle(language, 'translation', strings);
-  loaded = packOf(language, translations, authors);
-  return loaded;
+  if (latest.language !== language) latest = await readPack(language);
+  return latest;
 }

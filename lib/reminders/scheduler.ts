@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { now, wallClockAt } from '../clock';
-import { i18n } from '../i18n';
+import { latestPack } from '../library/languagePack';
 import type { Permission, ReminderScheduler } from './types';
 
 const CHANNEL_ID = 'daily-quote';
@@ -19,7 +19,7 @@ let channelName: string | undefined;
 
 /** Android shows its prompt only once a channel exists. */
 async function nameChannel(): Promise<void> {
-  const name = i18n.t('notification.channel');
+  const name = latestPack().t('notification.channel');
   if (Platform.OS !== 'android' || name === channelName) return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name,
