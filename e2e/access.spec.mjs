@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, ownQuoteSql, test } from './support/reader.mjs';
+import { data, expect, ownQuoteSql, SMALL_PHONE, test } from './support/reader.mjs';
 
 const IN_USE = `${ownQuoteSql('A line of mine')}
   INSERT INTO favorite VALUES ('user:mine', 1), ('lib:hope-001', 2);
@@ -82,3 +82,22 @@ for (const colorScheme of ['light', 'dark']) {
     });
   });
 }
+
+test('the tab bar marks the open tab, and cuts no name in any language on a small phone', async ({
+  page,
+  reader,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await reader.openWith('', '/settings');
+  for (const language of ['de', 'en', 'es', 'fr', 'hi', 'id', 'ja', 'ko', 'pt', 'vi', 'zh']) {
+    const { tabs, common } = data(`strings/${language}`);
+    await page.getByRole('button').first().click();
+    await reader.id(`language-${language}`).click();
+    await reader.button(common.back).click();
+    await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(tabs.settings);
+    for (const name of Object.values(tabs)) {
+      const label = page.getByRole('tablist').getByText(name, { exact: true });
+      expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth), name).toBe(0);
+    }
+  }
+});

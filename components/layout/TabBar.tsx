@@ -18,10 +18,10 @@ const TABS = [
 /** iOS has no trait for a tab. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-/** Not the router's own bar, whose animated, twice-drawn icons held up the first quote. */
+/** Lighter at start than the router's own bar, which animates and draws each icon twice. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useText();
-  const { background, border, gold, muted } = usePalette();
+  const { background, border, gold, goldTint, muted } = usePalette();
   const look = { backgroundColor: background, borderColor: border, paddingBottom: insets.bottom };
   return (
     <View role="navigation" style={[styles.bar, look]}>
@@ -38,7 +38,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={styles.tab}
               onPress={() => navigation.navigate(route)}
             >
-              <Icon name={icon} color={chosen ? gold : muted} />
+              <View style={[styles.pill, chosen && { backgroundColor: goldTint }]}>
+                <Icon name={icon} color={chosen ? gold : muted} />
+              </View>
               <Words
                 variant="tiny"
                 tone={chosen ? 'gold' : 'muted'}
@@ -57,14 +59,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  tabs: { flexDirection: 'row', height: 60 },
-  // A long name borrows room from its neighbours before it is cut.
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 'auto',
-    minWidth: 56,
-    alignItems: 'center',
-    gap: 2,
-  },
+  tabs: { flexDirection: 'row', height: 62, width: '100%', maxWidth: 640, alignSelf: 'center' },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  // Gold and muted text look alike in the light theme, so colour alone would not mark the tab.
+  pill: { width: 52, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
 });

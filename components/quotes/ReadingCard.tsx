@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { cardStyleOf } from '@/constants/cardStyles';
 import { useScheme } from '@/hooks/usePalette';
@@ -28,6 +28,7 @@ export function ReadingCard({ quote, on, steadyHeight }: Props): ReactElement {
   const cardStyle = cardStyleOf(useSettings((settings) => settings.cardStyleId));
   const scale = useSettings((settings) => settings.textScale);
   const colors = cardStyle[useScheme()];
+  const scroll = useRef<ScrollView>(null);
   const onToday = on === 'today';
   const alignSelf = cardStyle.align === 'left' ? 'flex-start' : 'center';
 
@@ -35,6 +36,10 @@ export function ReadingCard({ quote, on, steadyHeight }: Props): ReactElement {
     <CardBackground colors={colors}>
       <ScrollView
         key={quote.ref}
+        ref={scroll}
+        // A card can end between two lines, with no other sign that there is more.
+        persistentScrollbar
+        onContentSizeChange={() => scroll.current?.flashScrollIndicators()}
         contentContainerStyle={[styles.content, { minHeight: steadyHeight }]}
       >
         {quote.topicId && (

@@ -19,13 +19,17 @@ function Handle(): ReactElement {
 }
 
 function Ground({ style }: { style?: View['props']['style'] }): ReactElement {
-  return <View style={[style, styles.ground, { backgroundColor: usePalette().background }]} />;
+  const { background, border } = usePalette();
+  return (
+    <View style={[style, styles.ground, { backgroundColor: background, borderColor: border }]} />
+  );
 }
 
 type Props = {
   title: string;
   children: ReactNode;
-  /** Drawn out of sight. */ offScreen?: ReactNode;
+  /** Drawn out of sight. */
+  offScreen?: ReactNode;
 };
 
 export function Sheet({ title, children, offScreen }: Props): ReactElement {
@@ -79,7 +83,12 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   handle: { width: 36, height: 4, borderRadius: 2, marginVertical: 10, alignSelf: 'center' },
-  ground: { borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+  ground: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+  },
   content: {
     width: '100%',
     maxWidth: SHEET_MAX_WIDTH,

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test as base } from '@playwright/test';
 import { seedDatabase } from './seed.mjs';
 
-export const DAY = 86_400_000;
+const DAY = 86_400_000;
 export const SMALL_PHONE = { width: 320, height: 568 };
 export const data = (path) =>
   JSON.parse(readFileSync(new URL(`../../data/${path}.json`, import.meta.url)));

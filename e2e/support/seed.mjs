@@ -7,7 +7,7 @@ const FIXTURE = new URL('../../__tests__/fixtures/version-1.db', import.meta.url
 const HEADER_BYTES = 4096;
 
 /** The database of a reader who has just finished onboarding, with `sql` run on it. */
-export async function makeDatabase(sql = '') {
+async function makeDatabase(sql = '') {
   const database = new (await initSqlJs()).Database(readFileSync(FIXTURE));
   const [{ values: tables }] = database.exec(
     "SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'settings'",

@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import type { TopicId } from '@/constants/topics';
 
-export const DRAFT_LIMITS = { minText: 3, maxText: 500, maxAuthor: 80 };
+const DRAFT_LIMITS = { minText: 3, maxText: 500, maxAuthor: 80 };
 
 /** More code units than any real character has, so that a huge paste is refused uncounted. */
 const MAX_UNITS_PER_CHARACTER = 20;
@@ -25,7 +25,7 @@ export function tidyDraft({ text, author, topicId }: Draft): Draft {
 }
 
 /** Characters as people see them; Infinity for text far past the limit. */
-export function countCharacters(text: string, limit: number): number {
+function countCharacters(text: string, limit: number): number {
   return text.length > limit * MAX_UNITS_PER_CHARACTER ? Infinity : countGraphemes(text);
 }
 
