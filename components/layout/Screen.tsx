@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
 import { IconButton } from '../ui/IconButton';
@@ -71,7 +72,7 @@ export function Scrolling({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center' },
+  column: { ...COLUMN, flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { COLUMN } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
 import { Icon } from '../ui/Icon';
@@ -59,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  tabs: { flexDirection: 'row', height: 62, width: '100%', maxWidth: 640, alignSelf: 'center' },
+  tabs: { ...COLUMN, flexDirection: 'row', height: 62 },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
   // Gold and muted text look alike in the light theme, so colour alone would not mark the tab.
   pill: { width: 52, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },

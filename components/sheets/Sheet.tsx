@@ -3,6 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
 import { closeSheet } from '@/store/overlays';
@@ -11,7 +12,6 @@ import { IconButton } from '../ui/IconButton';
 import { Layer } from '../ui/Layer';
 import { Words } from '../ui/Words';
 
-export const SHEET_MAX_WIDTH = 640;
 const SLIDE = { duration: 220 };
 
 function Handle(): ReactElement {
@@ -89,12 +89,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
   },
-  content: {
-    width: '100%',
-    maxWidth: SHEET_MAX_WIDTH,
-    alignSelf: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-  },
+  content: { ...COLUMN, gap: 12, paddingHorizontal: 16 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

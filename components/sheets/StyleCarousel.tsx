@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { CARD_STYLES, type CardStyle } from '@/constants/cardStyles';
+import { COLUMN } from '@/constants/layout';
 import { useScheme } from '@/hooks/usePalette';
 import type { Quote } from '@/lib/library/quotes';
 import { useSettings } from '@/store/settings';
 import { CardBackground } from '../quotes/CardBackground';
 import { CardText } from '../quotes/CardText';
-import { SHEET_MAX_WIDTH } from './Sheet';
 
 const PREVIEW_SCALE = 0.75;
 const SLIDES = [...CARD_STYLES];
@@ -23,7 +23,7 @@ export function StyleCarousel({ quote, index, onSwipe }: Props): ReactElement {
   const window = useWindowDimensions();
   const scheme = useScheme();
   const scale = PREVIEW_SCALE * useSettings((settings) => settings.textScale);
-  const width = Math.min(window.width, SHEET_MAX_WIDTH);
+  const width = Math.min(window.width, COLUMN.maxWidth);
   const height = Math.min(280, window.height * 0.36);
   const [firstIndex] = useState(index);
   const offset = useSharedValue(-index * width);
