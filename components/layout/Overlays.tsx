@@ -1,17 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useOverlays } from '@/store/overlays';
-import { loadDeferredParts, useDeferredParts } from '../deferred';
-
-const PRELOAD_AFTER_MS = 150;
+import { useDeferredParts } from '../deferred';
 
 export function Overlays(): ReactElement | null {
   const { sheet, message } = useOverlays();
   const parts = useDeferredParts(Boolean(sheet ?? message));
-  useEffect(() => {
-    const timer = setTimeout(loadDeferredParts, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   if (!parts) return null;
   // An open sheet covers the screen, so it shows the messages itself.
   if (!sheet) return message && <parts.ToastHost />;
