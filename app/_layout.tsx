@@ -30,8 +30,7 @@ export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
 
 export default function Root(): ReactElement {
   const t = useText();
-  // The stage that brings the lists changes nothing here.
-  const state = useLaunch((stage) => (stage === 'today' ? 'ready' : stage));
+  const state = useLaunch();
   useSystemChrome();
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: usePalette().background }}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Screen, Scrolling } from '@/components/layout/Screen';
+import { Screen, ScrollBody } from '@/components/layout/Screen';
 import { LanguageList } from '@/components/settings/LanguageList';
 import { useText } from '@/hooks/useText';
 
@@ -7,9 +7,9 @@ export default function Language(): ReactElement {
   const t = useText();
   return (
     <Screen title={t('settings.language')} back="back">
-      <Scrolling>
+      <ScrollBody>
         <LanguageList />
-      </Scrolling>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { RestoreLink } from '@/components/backup/RestoreLink';
 import { ReminderStep } from '@/components/onboarding/ReminderStep';
 import { StepFrame } from '@/components/onboarding/StepFrame';
 import { LanguageList } from '@/components/settings/LanguageList';
@@ -24,6 +25,7 @@ export default function Onboarding(): ReactElement {
       onNext={step === 'reminder' ? finish : () => setIndex(index + 1)}
     >
       {step === 'language' && <LanguageList />}
+      {step === 'language' && <RestoreLink />}
       {step === 'topics' && <TopicGrid />}
       {step === 'reminder' && <ReminderStep moveOn={finish} />}
     </StepFrame>

@@ -1,14 +1,12 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { requestAd } from '@/lib/ads/requestAd';
 import type { AdPlacement } from '@/lib/ads/types';
-import { useInForeground } from './useInForeground';
+import { useVisiting } from './useVisiting';
 
 /** One request per visit. A visit ends when the reader leaves the screen or the app. */
 export function useAd(placement: AdPlacement): ReactElement | null {
   const [banner, setBanner] = useState<ReactElement | null>(null);
-  const focused = useIsFocused();
-  const visiting = useInForeground() && focused;
+  const visiting = useVisiting();
 
   useEffect(() => {
     if (!visiting) return;

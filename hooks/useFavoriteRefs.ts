@@ -3,7 +3,7 @@ import { LIBRARY, type QuoteRef } from '@/lib/library/quotes';
 import { useFavorites } from '@/store/favorites';
 import { useOwnQuotes } from '@/store/ownQuotes';
 
-/** Newest first. One that has left the library stays stored, in case it returns, but is not listed. */
+/** Newest first. One from a newer library, as a backup may hold, stays stored but is not listed. */
 export function useFavoriteRefs(): QuoteRef[] {
   const favorites = useFavorites();
   const ownQuotes = useOwnQuotes();

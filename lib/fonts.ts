@@ -1,7 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { cardStyleOf } from '@/constants/cardStyles';
 import { FONT_FILES } from '@/constants/fontFiles';
-import type { Settings } from './db/settings';
+import type { Settings } from './settings';
 import { report } from './report';
 
 type FontFile = keyof typeof FONT_FILES;

@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { report } from './report';
 
-export const feelChoice = (): void => void impactAsync(ImpactFeedbackStyle.Light).catch(report);
-export const feelHeart = (): void => void impactAsync(ImpactFeedbackStyle.Medium).catch(report);
+export const selectionHaptic = (): void =>
+  void impactAsync(ImpactFeedbackStyle.Light).catch(report);
+export const heartHaptic = (): void => void impactAsync(ImpactFeedbackStyle.Medium).catch(report);

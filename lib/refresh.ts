@@ -1,63 +1,59 @@
 import { createStore } from 'zustand/vanilla';
 import { now } from './clock';
-import { transaction } from './db/connection';
 import { mergeCalls } from './mergeCalls';
-import { settlePicks, type Settled } from './picks/settle';
+import { loadDailyQuotes, type DailyQuotes } from './picks/dailyQuotes';
+import type { DailyPicks } from './picks/decide';
+import { updatePicks } from './picks/update';
 import { syncReminders, type ReminderStatus } from './reminders/sync';
 import { report } from './report';
-import { feedWidget } from './widget/feed';
+import { syncWidget } from './widget/sync';
 
-export type RefreshOutcome = {
-  settled: Settled | null;
-  /** Why the latest refresh could not settle the picks, if it could not. */
-  failure: { error: unknown } | null;
+export type RefreshState = {
+  /** Null until onboarding is done and the picks have been read. */
+  daily: DailyPicks | null;
+  /** Whether the latest refresh could not read the picks. */
+  failed: boolean;
+  /** Null until the system has been asked. */
+  widgetPlaced: boolean | null;
   reminders: ReminderStatus | null;
 };
 
 /** Screens follow this, whoever asked for the refresh. */
-export const refreshOutcome = createStore<RefreshOutcome>(() => ({
-  settled: null,
-  failure: null,
+export const refreshState = createStore<RefreshState>(() => ({
+  daily: null,
+  failed: false,
+  widgetPlaced: null,
   reminders: null,
 }));
 
-/** A refresh's first half. False if the picks could not be settled. */
-export const refreshPicks = mergeCalls(async (): Promise<boolean> => {
+let latest: DailyQuotes | null = null;
+
+const refreshPicks = mergeCalls(async (): Promise<boolean> => {
   try {
-    const settled = await transaction((db) => settlePicks(db, now(), Math.random));
-    refreshOutcome.setState({ settled, failure: null });
+    const stored = await updatePicks(now(), Math.random, (daily, widgetPlaced) =>
+      refreshState.setState({ daily, widgetPlaced, failed: false }),
+    );
+    latest = await loadDailyQuotes(stored);
     return true;
   } catch (error) {
     report(error);
-    refreshOutcome.setState({ failure: { error } });
+    refreshState.setState({ failed: true });
     return false;
   }
 });
 
-/** Each outlet runs in its own lane, so that a slow or failing one holds up nothing else. */
-function outlet(feed: (settled: Settled) => Promise<void>): () => Promise<void> {
-  return mergeCalls(async () => {
-    const { settled } = refreshOutcome.getState();
-    if (settled) await feed(settled).catch(report);
-  });
-}
-
-const outlets = [
-  outlet(feedWidget),
-  outlet(async (settled) => refreshOutcome.setState({ reminders: await syncReminders(settled) })),
-];
-
-/** A refresh's second half. */
-export async function feedOutlets(): Promise<void> {
-  await Promise.all(outlets.map((feed) => feed()));
-}
+/** Each runs in its own queue, so that a slow or failing one holds up nothing else. */
+const syncs = [
+  syncWidget,
+  async (daily: DailyQuotes) => refreshState.setState({ reminders: await syncReminders(daily) }),
+].map((sync) => mergeCalls(async () => latest && sync(latest).catch(report)));
 
 /**
- * The one refresh path: settles the picks, then feeds the widget and the reminders from them.
- * Overlapping calls merge. It never rejects; false means that the picks could not be settled.
+ * The one refresh path: updates the picks, then the widget and the reminders from them.
+ * Overlapping calls merge. It never rejects; false means that the picks could not be read.
  */
 export async function refresh(): Promise<boolean> {
   if (!(await refreshPicks())) return false;
-  await feedOutlets();
+  await Promise.all(syncs.map((sync) => sync()));
   return true;
 }

@@ -3,7 +3,7 @@ import { transaction } from '@/lib/db/connection';
 import { deleteFavorite, insertFavorite, type Favorites } from '@/lib/db/favorites';
 import type { QuoteRef } from '@/lib/library/quotes';
 import { showMessage } from './overlays';
-import { saving } from './saving';
+import { save } from './save';
 
 export const useFavorites = create<Favorites>(() => new Map());
 
@@ -20,7 +20,7 @@ function newestStamp(favorites: Favorites): number {
 
 /** Does nothing to a quote that is a favorite already. */
 export function favorite(ref: QuoteRef, formerStamp?: number): Promise<boolean> {
-  return saving(async () => {
+  return save(async () => {
     const favorites = useFavorites.getState();
     if (favorites.has(ref)) return;
     const stamp = formerStamp ?? newestStamp(favorites);
@@ -30,7 +30,7 @@ export function favorite(ref: QuoteRef, formerStamp?: number): Promise<boolean> 
 }
 
 export function unfavorite(ref: QuoteRef): Promise<boolean> {
-  return saving(async () => {
+  return save(async () => {
     await transaction((db) => deleteFavorite(db, ref));
     forgetFavorite(ref);
   });
@@ -41,7 +41,7 @@ export async function unfavoriteWithUndo(ref: QuoteRef): Promise<boolean> {
   const removed = stamp !== undefined && (await unfavorite(ref));
   if (removed)
     showMessage('favorites.removed', {
-      key: 'favorites.undo',
+      key: 'common.undo',
       run: () => void favorite(ref, stamp),
     });
   return removed;

@@ -1,67 +1,50 @@
 import { create } from 'zustand';
+import { now } from '@/lib/clock';
 import { openProblemOf, transaction, type OpenProblem } from '@/lib/db/connection';
-import { readFavorites } from '@/lib/db/favorites';
-import { readOwnQuotes } from '@/lib/db/ownQuotes';
-import { readReminders } from '@/lib/db/reminders';
-import { readSettings } from '@/lib/db/settings';
+import { readCertainPick } from '@/lib/db/picks';
+import { damagedTables } from '@/lib/db/selectRows';
 import { loadInterfaceFonts } from '@/lib/fonts';
-import { byOwnRef } from '@/lib/library/quotes';
-import { feedOutlets, refreshOutcome, refreshPicks } from '@/lib/refresh';
+import { canDraw, canShow } from '@/lib/picks/pool';
+import type { DayPick } from '@/lib/picks/types';
+import { refresh, refreshState } from '@/lib/refresh';
+import { rearmAtNextRefresh } from '@/lib/reminders/sync';
 import { report } from '@/lib/report';
-import { useFavorites } from './favorites';
+import { useHidden } from './hidden';
+import { loadStores } from './load';
 import { showMessage } from './overlays';
 import { useOwnQuotes } from './ownQuotes';
-import { useReminders } from './reminders';
-import { prepareSettings, useSettings } from './settings';
+import { showSettings } from './settings';
 
-/** At 'today' the stores hold what Today shows, and at 'ready' everything. */
-export const useLaunch = create<'loading' | 'today' | 'ready' | OpenProblem>(() => 'loading');
+export const useLaunch = create<'loading' | 'ready' | OpenProblem>(() => 'loading');
 
-async function loadToday(): Promise<void> {
-  await refreshPicks();
-  const { settled } = refreshOutcome.getState();
-  // The picks may fail to settle, on a full disk say, while all else can still be read.
-  const settings = settled?.settings ?? (await transaction(readSettings));
-  const [prepared, favorites] = await Promise.all([
-    prepareSettings(settings),
-    transaction(readFavorites),
-  ]);
-  useSettings.setState(prepared);
-  useFavorites.setState(favorites, true);
-  if (settled) useOwnQuotes.setState(settled.ownQuotes, true);
+/** Lets Today show a stored pick without waiting for the refresh, which reads the whole history. */
+function showStoredPick(pick: DayPick): void {
+  const quotes = { ownQuotes: useOwnQuotes.getState(), hidden: useHidden.getState() };
+  if (!(pick.status === 'planned' ? canDraw : canShow)(pick.ref, quotes)) return;
+  const picks = new Map([[pick.date, pick.ref]]);
+  refreshState.setState({ daily: { today: pick.date, todayPick: pick, picks, progress: null } });
 }
 
-async function loadLists(): Promise<void> {
-  const [ownQuotes, reminders] = await transaction((db) =>
-    Promise.all([readOwnQuotes(db), readReminders(db)]),
-  );
-  useOwnQuotes.setState(byOwnRef(ownQuotes), true);
-  useReminders.setState({ reminders });
-}
-
-/** A refresh with Today put up halfway, so that the first quote waits for nothing else. */
+/** Fills the stores and opens the gate, by reads alone. The refresh follows the first quote. */
 export async function launch(onShown?: () => void): Promise<void> {
   const fonts = loadInterfaceFonts();
   try {
-    await Promise.all([loadToday(), fonts]);
-    useLaunch.setState('today');
-    onShown?.();
-    await loadLists();
-    useLaunch.setState('ready');
-  } catch (error) {
-    report(error);
-    // If the stored language is out of reach, the message is in the device's.
-    await Promise.all([
-      prepareSettings(useSettings.getState()).then(useSettings.setState, report),
+    const [pick] = await Promise.all([
+      transaction((db) => readCertainPick(db, now().date)),
+      loadStores(),
       fonts,
     ]);
+    if (pick) showStoredPick(pick);
+  } catch (error) {
+    report(error);
+    await Promise.all([showSettings({}), fonts]);
     useLaunch.setState(openProblemOf(error));
-    onShown?.();
+    return onShown?.();
   }
-  await feedOutlets();
+  useLaunch.setState('ready');
+  onShown?.();
+  rearmAtNextRefresh();
+  await refresh();
 }
 
-refreshOutcome.subscribe(({ failure }, before) => {
-  if (failure && failure !== before.failure && useLaunch.getState() === 'ready')
-    showMessage('problem.saveFailed');
-});
+damagedTables.subscribe(() => showMessage('problem.damaged'));

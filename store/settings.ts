@@ -1,39 +1,38 @@
 import { create } from 'zustand';
 import { TOPIC_IDS, type TopicId } from '@/constants/topics';
 import { transaction } from '@/lib/db/connection';
-import { firstSettings, writeSettings, type Settings } from '@/lib/db/settings';
+import { writeSettings } from '@/lib/db/settings';
 import { loadCardFonts } from '@/lib/fonts';
 import { ENGLISH_PACK, loadLanguagePack, type LanguagePack } from '@/lib/library/languagePack';
-import { refresh } from '@/lib/refresh';
+import { defaultSettings, type Settings } from '@/lib/settings';
 import { showMessage } from './overlays';
-import { saving } from './saving';
+import { save } from './save';
 
-type ShownSettings = Settings & { pack: LanguagePack };
-
-export const useSettings = create<ShownSettings>(() => ({
-  ...firstSettings(),
+/** `pack` is English if the chosen language could not be loaded. */
+export const useSettings = create<Settings & { pack: LanguagePack }>(() => ({
+  ...defaultSettings(),
   pack: ENGLISH_PACK,
 }));
 
-/** Loads the language and fonts that the settings need before they can be shown. */
-export async function prepareSettings(settings: Settings): Promise<ShownSettings> {
+/** Shows stored settings, once the language and fonts that they need have loaded. */
+export async function showSettings(change: Partial<Settings>): Promise<void> {
+  const settings = { ...useSettings.getState(), ...change };
   const [pack] = await Promise.all([loadLanguagePack(settings.language), loadCardFonts(settings)]);
-  return { ...settings, pack };
+  useSettings.setState({ ...change, pack });
+  if (change.language && change.language !== pack.language) showMessage('problem.languageFailed');
 }
 
 async function applyChange(change: Partial<Settings>): Promise<void> {
-  const settings = await prepareSettings({ ...useSettings.getState(), ...change });
-  await transaction((db) => writeSettings(db, settings));
-  useSettings.setState(settings);
-  void refresh();
+  await transaction((db) => writeSettings(db, change));
+  await showSettings(change);
 }
 
 export function changeSettings(change: Partial<Settings>): Promise<boolean> {
-  return saving(() => applyChange(change));
+  return save(() => applyChange(change));
 }
 
 export function toggleTopic(topicId: TopicId): Promise<boolean> {
-  return saving(async () => {
+  return save(async () => {
     const before = useSettings.getState().selectedTopicIds;
     const selectedTopicIds = TOPIC_IDS.filter((id) => before.includes(id) !== (id === topicId));
     if (selectedTopicIds.length > 0) return applyChange({ selectedTopicIds });

@@ -1,9 +1,10 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 import { now } from '@/lib/clock';
-import { firstSettings } from '@/lib/db/settings';
-import { latestPack } from '@/lib/library/languagePack';
+import { ENGLISH_PACK } from '@/lib/library/languagePack';
 import { refresh } from '@/lib/refresh';
+import { rearmAtNextRefresh } from '@/lib/reminders/sync';
 import { report } from '@/lib/report';
+import { defaultSettings } from '@/lib/settings';
 import { widgetFace } from '@/lib/widget/face';
 import { drawAndroidWidget } from '@/widgets/android/drawing';
 import { readTimeline } from '@/widgets/android/storage';
@@ -26,12 +27,14 @@ export async function runWidgetTask({
   widgetInfo,
   renderWidget,
 }: WidgetTaskHandlerProps): Promise<void> {
-  // The midnight receiver also starts this task for no widget, to keep the reminders going.
   if (widgetInfo.widgetName) {
     const face =
       faceOn(now().date, storedTimeline()) ??
-      widgetFace(undefined, firstSettings(), latestPack().t);
+      widgetFace(undefined, defaultSettings(), ENGLISH_PACK.t);
     renderWidget(drawAndroidWidget(face, widgetInfo));
+  } else {
+    // Started by the daily job or a system event, after which alarms may have been lost.
+    rearmAtNextRefresh();
   }
   await refresh();
 }

@@ -8,6 +8,13 @@ const WIDGET_NAMES = ['DailyQuoteSmall', 'DailyQuoteMedium'];
 export const widgetHost: WidgetHost = {
   isAvailable: TurboModuleRegistry.get('AndroidWidget') !== null,
 
+  runsAppCode: true,
+
+  async isPlaced() {
+    const { getWidgetInfo } = await import('react-native-android-widget');
+    return (await Promise.all(WIDGET_NAMES.map(getWidgetInfo))).flat().length > 0;
+  },
+
   async publish(timeline) {
     writeTimeline(timeline);
     // Imported late: the library throws where its native module is missing.

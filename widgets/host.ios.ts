@@ -1,8 +1,13 @@
-import { requireOptionalNativeModule } from 'expo';
+import { requireNativeModule, requireOptionalNativeModule } from 'expo';
 import type { WidgetHost } from './timeline';
 
 export const widgetHost: WidgetHost = {
   isAvailable: requireOptionalNativeModule('ExpoWidgets') !== null,
+
+  runsAppCode: false,
+
+  isPlaced: () =>
+    requireNativeModule<{ isWidgetPlaced(): Promise<boolean> }>('Housekeeping').isWidgetPlaced(),
 
   async publish(timeline) {
     // Imported late: the library throws where its native module is missing.

@@ -33,5 +33,8 @@ export function faceOn(date: string, timeline: Timeline): WidgetFace | undefined
 export type WidgetHost = {
   /** False in a browser and in Expo Go, which lack the native module. */
   isAvailable: boolean;
+  /** Whether the widget runs the app's refresh by itself: when placed, removed, and each day. */
+  runsAppCode: boolean;
+  isPlaced: () => Promise<boolean>;
   publish: (timeline: Timeline) => Promise<void>;
 };

@@ -33,7 +33,7 @@ test('a database of format 1 opens whole', async () => {
     { time: '08:00', enabled: true },
     { time: '21:30', enabled: false },
   ]);
-  expect([...app.settled().picks].slice(0, 4)).toEqual(picks.slice(0, 4));
+  expect([...app.daily().picks].slice(0, 4)).toEqual(picks.slice(0, 4));
   expect(device.pending.size).toBe(8);
 });
 

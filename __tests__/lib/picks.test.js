@@ -4,7 +4,7 @@ import { DAY, daysAfter, device, HOUR, localDate, setClock } from '../support/de
 import { query } from '../support/sqlite';
 
 const storedPicks = () => query('SELECT * FROM daily_pick ORDER BY date');
-const history = (app) => require('@/lib/picks/settle').pastDates(app.settled());
+const history = (app) => require('@/lib/picks/settle').pastDates(app.daily());
 
 beforeEach(() => seedRandom(7));
 
@@ -38,9 +38,9 @@ test('Picks: after 200 days of all topics and 60 of hope, none returns before th
   await app.did(app.changeSettings({ selectedTopicIds: [...TOPIC_IDS] }));
   const unseen = [...app.LIBRARY.keys()].filter((ref) => !seen.has(ref));
   expect((await app.readOn(unseen.length)).sort()).toEqual(unseen.sort());
-  expect(app.settled().progress).toEqual({ seen: app.LIBRARY.size, total: app.LIBRARY.size });
+  expect(app.daily().progress).toEqual({ seen: app.LIBRARY.size, total: app.LIBRARY.size });
   await app.readOn(1);
-  expect(app.settled().progress.seen).toBeLessThan(app.LIBRARY.size);
+  expect(app.daily().progress.seen).toBeLessThan(app.LIBRARY.size);
 });
 
 test('Picks: from Los Angeles to Tokyo and back, each local date keeps its own quote', async () => {
@@ -49,7 +49,7 @@ test('Picks: from Los Angeles to Tokyo and back, each local date keeps its own q
   const visit = async (zone) => {
     device.zone = zone;
     await app.refresh();
-    return [app.settled().today, app.todayRef()];
+    return [app.daily().today, app.todayRef()];
   };
   const home = await visit('America/Los_Angeles');
   const away = await visit('Asia/Tokyo');

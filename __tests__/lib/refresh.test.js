@@ -21,7 +21,7 @@ test('a refresh with nothing to change writes nothing, anywhere', async () => {
 test('overlapping calls merge into the running refresh and one more', async () => {
   const app = await onboard();
   const settlings = new Set();
-  app.refreshOutcome.subscribe(({ settled }) => settlings.add(settled));
+  app.refreshState.subscribe(({ settled }) => settlings.add(settled));
   const first = app.refresh();
   await Promise.resolve();
   await Promise.all([first, ...Array.from({ length: 9 }, app.refresh)]);
@@ -37,7 +37,7 @@ test('Today turns over, and the widget is fed, while the scheduler hangs', async
     device.time += DAY;
     void app.refresh();
     await new Promise((resolve) => setTimeout(resolve));
-    expect(app.settled().today).toBe(today);
+    expect(app.daily().today).toBe(today);
     expect(device.iosWidget.entries[0].props.text).toBe(app.quoteOn().text);
   }
 });

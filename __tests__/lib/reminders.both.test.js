@@ -122,10 +122,10 @@ test.each([
   ['an emoji', '👨‍👩‍👧‍👦'],
   ['a Hindi conjunct', 'क्षि'],
 ])('Reminders: a 120th character that is %s is not cut in half', (_, character) => {
-  const { noticeBody } = require('@/lib/reminders/body');
+  const { notificationBody } = require('@/lib/reminders/body');
   const opening = 'a'.repeat(119) + character;
-  expect(noticeBody({ text: opening, author: 'Me' })).toBe(`${opening} — Me`);
-  expect(noticeBody({ text: `${opening}b`, author: 'Me' })).toBe(`${opening}… — Me`);
+  expect(notificationBody({ text: opening, author: 'Me' })).toBe(`${opening} — Me`);
+  expect(notificationBody({ text: `${opening}b`, author: 'Me' })).toBe(`${opening}… — Me`);
 });
 
 test('losing the permission keeps the reminders, and a new grant restores everything', async () => {

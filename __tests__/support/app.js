@@ -1,6 +1,11 @@
 import { device, DAY, localDate, resetDevice } from './device';
 import { query } from './sqlite';
 
+const { setImmediate } = require('node:timers');
+
+/** The pretend phone answers at once, so one turn of the event loop ends all that was begun. */
+export const idle = () => new Promise((resolve) => setImmediate(resolve));
+
 /** Starts a new process of the app, with nothing in memory and no screen. */
 export function startProcess({ widgets = true } = {}) {
   jest.resetModules();
@@ -20,40 +25,52 @@ export function startProcess({ widgets = true } = {}) {
     require('@/store/favorites'),
     require('@/store/ownQuotes'),
     require('@/store/reminders'),
+    require('@/store/hidden'),
+    require('@/store/seen'),
+    require('@/store/load'),
     require('@/store/overlays'),
   );
   return Object.assign(app, {
-    settled: () => app.refreshOutcome.getState().settled,
-    reminderStatus: () => app.refreshOutcome.getState().reminders,
-    todayRef: () => app.settled().picks.get(localDate()),
+    daily: () => app.refreshState.getState().daily,
+    reminderStatus: () => app.refreshState.getState().reminders,
+    todayRef: () => app.daily().todayPick?.ref,
+    history: () => require('@/lib/picks/decide').pastDates(app.daily()),
     message: () => app.useOverlays.getState().message?.key,
 
     /** What Today shows, or would show on that date. */
     quoteOn: (date = localDate()) =>
       app.findQuote(
-        app.settled().picks.get(date),
+        app.daily().picks.get(date),
         app.useSettings.getState().pack,
         app.useOwnQuotes.getState(),
       ),
 
-    async open() {
-      await app.launch();
-      await app.refresh();
+    /** Has the Today screen in front of the reader. */
+    async look() {
+      const pick = app.daily()?.todayPick;
+      if (pick) app.markSeen(pick);
+      await idle();
     },
 
-    /** Waits for the change and for the refresh that follows it. */
+    /** Launches the app on Today. */
+    async open() {
+      await app.launch(() => void app.look());
+      await app.look();
+    },
+
+    /** Waits for the change, and for whatever the app then does by itself. */
     async did(change) {
       const result = await change;
-      await app.refresh();
+      await idle();
       return result;
     },
 
     /** Opens the app on each of the next days, and lists what Today showed. */
-    async readOn(days) {
+    async readOn(days, everyDays = 1) {
       const refs = [];
       while (refs.length < days) {
-        device.time += DAY;
-        await app.refresh();
+        device.time += everyDays * DAY;
+        await app.open();
         refs.push(app.todayRef());
       }
       return refs;
@@ -76,6 +93,7 @@ export function startProcess({ widgets = true } = {}) {
       for (const { name } of query("SELECT name FROM sqlite_master WHERE type = 'table'"))
         query(`DELETE FROM ${name}`);
       resetDevice();
+      app.refreshState.setState(app.refreshState.getInitialState());
       await app.open();
     },
   });
@@ -87,6 +105,7 @@ export async function onboard({ library, ...settings } = {}) {
   if (library) app.useLibrary(library);
   await app.open();
   await app.did(app.changeSettings({ ...settings, onboardingDone: true }));
+  await app.look();
   return app;
 }
 

@@ -28,6 +28,10 @@ jest.mock('@/node_modules/expo-widgets/build/ExpoWidgets', () => ({
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   requireOptionalNativeModule: () => ({}),
+  requireNativeModule: (name) =>
+    name === 'Housekeeping'
+      ? { isWidgetPlaced: async () => globalThis.device.widgets.length > 0 }
+      : jest.requireActual('expo').requireNativeModule(name),
 }));
 
 resetDevice();

@@ -1,6 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { awaitLists } from '@/components/layout/awaitLists';
 import { TabBar } from '@/components/layout/TabBar';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -9,7 +8,6 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false, sceneStyle }}
-      screenLayout={awaitLists}
       tabBar={(props) => <TabBar {...props} />}
     />
   );

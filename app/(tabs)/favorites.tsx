@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackupHint } from '@/components/backup/BackupHint';
 import { useDeferredParts } from '@/components/deferred';
 import { Screen } from '@/components/layout/Screen';
 import { QuoteList } from '@/components/quotes/QuoteList';
@@ -12,6 +13,7 @@ export default function Favorites(): ReactElement {
   const parts = useDeferredParts(true);
   return (
     <Screen inTabs title={t('tabs.favorites')}>
+      <BackupHint />
       {parts && (
         <QuoteList
           keys={refs}

@@ -4,7 +4,8 @@ import { TodayBar } from '@/components/quotes/TodayBar';
 import { TodayCard } from '@/components/quotes/TodayCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDateFormats } from '@/hooks/useDateFormats';
-import { useOutcome } from '@/hooks/useOutcome';
+import { useMarkSeen } from '@/hooks/useMarkSeen';
+import { useRefreshState } from '@/hooks/useRefreshState';
 import { useQuote } from '@/hooks/useQuote';
 import { useText } from '@/hooks/useText';
 import { refresh } from '@/lib/refresh';
@@ -12,15 +13,16 @@ import { refresh } from '@/lib/refresh';
 export default function Today(): ReactElement {
   const t = useText();
   const { dateText } = useDateFormats();
-  const settled = useOutcome('settled');
-  const failure = useOutcome('failure');
-  const quote = useQuote(settled?.picks.get(settled.today));
+  const daily = useRefreshState('daily');
+  const failed = useRefreshState('failed');
+  const quote = useQuote(daily?.todayPick?.ref);
+  useMarkSeen(daily?.todayPick);
 
-  if (!settled?.settings.onboardingDone) {
+  if (!daily) {
     const retry = { label: t('common.tryAgain'), onPress: () => void refresh() };
     return (
       <Screen inTabs>
-        {failure && (
+        {failed && (
           <EmptyState
             icon="alert-circle-outline"
             message={t('problem.unreadable')}
@@ -31,8 +33,8 @@ export default function Today(): ReactElement {
     );
   }
   return (
-    <Screen inTabs title={dateText(settled.today)}>
-      <TodayBar progress={settled.progress} />
+    <Screen inTabs title={dateText(daily.today)}>
+      <TodayBar progress={daily.progress} />
       <TodayCard quote={quote} />
     </Screen>
   );

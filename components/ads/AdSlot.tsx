@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAd } from '@/hooks/useAd';
 import { useText } from '@/hooks/useText';
 import { AD_SIZE, type AdPlacement } from '@/lib/ads/types';
-import { Quietly } from '../ui/Quietly';
-import { Words } from '../ui/Words';
+import { SilentErrorBoundary } from '../ui/SilentErrorBoundary';
+import { Text } from '../ui/Text';
 
 /** With no banner it is an empty view: no height, and nothing for a screen reader. */
 export function AdSlot({ placement }: { placement: AdPlacement }): ReactElement {
@@ -13,14 +13,14 @@ export function AdSlot({ placement }: { placement: AdPlacement }): ReactElement 
   return (
     <View testID="ad-slot">
       {banner && (
-        <Quietly>
+        <SilentErrorBoundary>
           <View style={styles.slot}>
-            <Words variant="tiny" tone="muted">
+            <Text variant="tiny" tone="muted">
               {t('ad.label')}
-            </Words>
+            </Text>
             <View style={styles.banner}>{banner}</View>
           </View>
-        </Quietly>
+        </SilentErrorBoundary>
       )}
     </View>
   );

@@ -1,24 +1,23 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useKeepFresh } from '@/hooks/useKeepFresh';
+import { useAutoRefresh } from '@/hooks/useAutoRefresh';
 import { usePalette } from '@/hooks/usePalette';
 import { scheduler } from '@/lib/reminders/scheduler';
 import { useSettings } from '@/store/settings';
-import { awaitLists } from './awaitLists';
 import { Overlays } from './Overlays';
 
 export function AppStack(): ReactElement {
   const onboardingDone = useSettings((settings) => settings.onboardingDone);
   const contentStyle = { backgroundColor: usePalette().background };
-  useKeepFresh();
-  useEffect(() => scheduler.onTap(() => router.navigate('/today')), []);
+  useAutoRefresh();
+  useEffect(
+    () => scheduler.onTap((payload) => router.navigate({ pathname: '/today', params: payload })),
+    [],
+  );
 
   return (
     <>
-      <Stack
-        screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle }}
-        screenLayout={awaitLists}
-      >
+      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle }}>
         <Stack.Protected guard={onboardingDone}>
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="today" options={{ animation: 'none' }} />
@@ -27,6 +26,9 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="editor" options={{ animation: 'slide_from_bottom' }} />
           <Stack.Screen name="language" />
           <Stack.Screen name="topics" />
+          <Stack.Screen name="hidden" />
+          <Stack.Screen name="import" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="about" />
         </Stack.Protected>
         <Stack.Protected guard={!onboardingDone}>
           <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />

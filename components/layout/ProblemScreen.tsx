@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useText } from '@/hooks/useText';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen, Scrolling } from './Screen';
+import { Screen, ScrollBody } from './Screen';
 
 type Props = Omit<ComponentProps<typeof EmptyState>, 'icon'>;
 
@@ -9,9 +9,9 @@ export function ProblemScreen(props: Props): ReactElement {
   const t = useText();
   return (
     <Screen title={t('appName')}>
-      <Scrolling>
+      <ScrollBody>
         <EmptyState icon="alert-circle-outline" {...props} />
-      </Scrolling>
+      </ScrollBody>
     </Screen>
   );
 }

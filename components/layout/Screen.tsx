@@ -6,7 +6,7 @@ import { COLUMN } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
 import { IconButton } from '../ui/IconButton';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 type Props = {
   title?: string;
@@ -44,14 +44,14 @@ export function Screen({ title, inTabs, back, action, children }: Props): ReactE
                 onPress={goBack}
               />
             )}
-            <Words
+            <Text
               role="heading"
               variant={back ? 'heading' : 'title'}
               maxFontSizeMultiplier={1.3}
               style={styles.fill}
             >
               {title}
-            </Words>
+            </Text>
             {action}
           </View>
         ) : null}
@@ -62,7 +62,7 @@ export function Screen({ title, inTabs, back, action, children }: Props): ReactE
 }
 
 /** A screen's body, with its gutters. */
-export function Scrolling({ children }: { children: ReactNode }): ReactElement {
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
       {children}

@@ -5,8 +5,8 @@ import { COLUMN } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
 import { Icon } from '../ui/Icon';
-import { Tappable } from '../ui/Tappable';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { Text } from '../ui/Text';
 
 const TABS = [
   { route: 'index', id: 'today', icon: 'weather-sunset-up' },
@@ -30,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         {TABS.map(({ route, id, icon }) => {
           const chosen = route === state.routes[state.index]?.name;
           return (
-            <Tappable
+            <Touchable
               key={id}
               role={TAB_ROLE}
               aria-selected={chosen}
@@ -42,15 +42,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View style={[styles.pill, chosen && { backgroundColor: goldTint }]}>
                 <Icon name={icon} color={chosen ? gold : muted} />
               </View>
-              <Words
+              <Text
                 variant="tiny"
                 tone={chosen ? 'gold' : 'muted'}
                 numberOfLines={1}
                 allowFontScaling={false}
               >
                 {t(`tabs.${id}`)}
-              </Words>
-            </Tappable>
+              </Text>
+            </Touchable>
           );
         })}
       </View>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
 import { clearMessage, useOverlays, type Message } from '@/store/overlays';
-import { Tappable } from '../ui/Tappable';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { Text } from '../ui/Text';
 
 const SHOWN_FOR_MS = 5000;
 /** Clears the tab bar and the main button. */
@@ -21,21 +21,21 @@ function ToastBody({
   const t = useText();
   return (
     <View role="alert" style={[styles.toast, { width, backgroundColor: usePalette().text }]}>
-      <Words tone="background" style={styles.words}>
+      <Text tone="background" style={styles.words}>
         {t(key)}
-      </Words>
+      </Text>
       {action && (
-        <Tappable
+        <Touchable
           style={styles.action}
           onPress={() => {
             clearMessage();
             action.run();
           }}
         >
-          <Words variant="strong" tone="background" style={styles.underlined}>
+          <Text variant="strong" tone="background" style={styles.underlined}>
             {t(action.key)}
-          </Words>
-        </Tappable>
+          </Text>
+        </Touchable>
       )}
     </View>
   );

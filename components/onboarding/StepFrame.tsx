@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useText } from '@/hooks/useText';
-import { Screen, Scrolling } from '../layout/Screen';
+import { Screen, ScrollBody } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ProgressLine } from '../ui/ProgressLine';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 type Props = {
   step: number;
@@ -50,17 +50,17 @@ export function StepFrame({
         )}
         <ProgressLine label={t('onboarding.step', { step, total })} value={step} total={total} />
       </View>
-      <Scrolling key={step}>
+      <ScrollBody key={step}>
         <View style={styles.content}>
-          <Words role="heading" variant="title" centered>
+          <Text role="heading" variant="title" centered>
             {title}
-          </Words>
-          <Words tone="muted" centered style={styles.hint}>
+          </Text>
+          <Text tone="muted" centered style={styles.hint}>
             {hint}
-          </Words>
+          </Text>
           {children}
         </View>
-      </Scrolling>
+      </ScrollBody>
       <Button
         testID="onboarding-next"
         label={t(step === total ? 'onboarding.finish' : 'onboarding.next')}

@@ -4,7 +4,7 @@ import type { CardStyle } from '@/constants/cardStyles';
 import { needsSystemFont, TYPEFACES, type Typeface } from '@/constants/typography';
 import { useScheme } from '@/hooks/usePalette';
 import type { Quote } from '@/lib/library/quotes';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 type Props = {
   quote: Pick<Quote, 'text' | 'author' | 'original' | 'work'>;
@@ -37,7 +37,7 @@ export function CardText({
   const size = !needsSystemFont(quote.text) && { fontSize: 24 * scale * sizeFactor };
   return (
     <View style={{ gap: 20 * scale }}>
-      <Words
+      <Text
         {...common}
         variant="quote"
         font={cardStyle.fontFamily}
@@ -46,9 +46,9 @@ export function CardText({
         style={[{ color: text, textAlign }, size]}
       >
         {quote.text}
-      </Words>
+      </Text>
       {quote.original ? (
-        <Words
+        <Text
           {...common}
           variant="original"
           accessibilityLanguage="en"
@@ -56,10 +56,10 @@ export function CardText({
           style={{ color: text, textAlign }}
         >
           {quote.original}
-        </Words>
+        </Text>
       ) : null}
       <View>
-        <Words
+        <Text
           {...common}
           scale={creditScale}
           variant="author"
@@ -67,11 +67,11 @@ export function CardText({
           style={{ color: accent, textAlign }}
         >
           {quote.author}
-        </Words>
+        </Text>
         {quote.work ? (
-          <Words {...common} variant="small" style={{ color: accent, textAlign }}>
+          <Text {...common} variant="small" style={{ color: accent, textAlign }}>
             {quote.work}
-          </Words>
+          </Text>
         ) : null}
       </View>
     </View>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { useText } from '@/hooks/useText';
 import type { DraftFault } from '@/lib/library/draft';
+import { ErrorText } from '../ui/ErrorText';
 import { Field } from '../ui/Field';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 type Props = TextInputProps & { label: string; fault?: DraftFault };
 
@@ -12,20 +13,16 @@ export function DraftField({ label, fault, ...rest }: Props): ReactElement {
   const t = useText();
   return (
     <View style={styles.box}>
-      <Words variant="small" tone="muted">
+      <Text variant="small" tone="muted">
         {label}
-      </Words>
+      </Text>
       <Field
         label={label}
         invalid={Boolean(fault)}
         style={rest.multiline && styles.lines}
         {...rest}
       />
-      {fault && (
-        <Words role="alert" variant="small" tone="danger">
-          {t(fault.key, { limit: fault.limit })}
-        </Words>
-      )}
+      {fault && <ErrorText>{t(fault.key, { limit: fault.limit })}</ErrorText>}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { startTransition, useOptimistic, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { useText } from '@/hooks/useText';
-import { feelHeart } from '@/lib/haptics';
+import { heartHaptic } from '@/lib/haptics';
 import type { QuoteRef } from '@/lib/library/quotes';
 import { favorite, unfavorite, useFavorites } from '@/store/favorites';
 import { Icon } from '../ui/Icon';
-import { Tappable } from '../ui/Tappable';
+import { Touchable } from '../ui/Touchable';
 
 async function spring(scale: Animated.Value): Promise<void> {
   if (await AccessibilityInfo.isReduceMotionEnabled()) return;
@@ -28,12 +28,12 @@ export function Heart({ quoteRef, color }: { quoteRef: QuoteRef; color: string }
       showKept(!kept);
       await (kept ? unfavorite(quoteRef) : favorite(quoteRef));
     });
-    feelHeart();
+    heartHaptic();
     void spring(scale);
   }
 
   return (
-    <Tappable
+    <Touchable
       role="checkbox"
       aria-label={t('quote.favorite')}
       aria-checked={kept}
@@ -44,6 +44,6 @@ export function Heart({ quoteRef, color }: { quoteRef: QuoteRef; color: string }
       <Animated.View style={{ transform: [{ scale }] }}>
         <Icon name={kept ? 'heart' : 'heart-outline'} color={color} />
       </Animated.View>
-    </Tappable>
+    </Touchable>
   );
 }

@@ -5,10 +5,11 @@ import { useDraft } from '@/hooks/useDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useText } from '@/hooks/useText';
 import type { OwnQuote } from '@/lib/library/quotes';
-import { Screen, Scrolling } from '../layout/Screen';
+import { Screen, ScrollBody } from '../layout/Screen';
+import { TopicOffNote } from '../steering/TopicOffNote';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 import { DraftField } from './DraftField';
 import { TopicChips } from './TopicChips';
 
@@ -36,7 +37,7 @@ export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement
           />
         }
       >
-        <Scrolling>
+        <ScrollBody>
           <DraftField
             multiline
             autoFocus={!existing}
@@ -54,14 +55,15 @@ export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement
             fault={faults.author}
             onChangeText={(author) => edit({ author })}
           />
-          <Words variant="small" tone="muted">
+          <Text variant="small" tone="muted">
             {t('editor.topic')}
-          </Words>
+          </Text>
+          <TopicOffNote topicId={draft.topicId} />
           <TopicChips
             chosen={[draft.topicId]}
             onPress={(id) => edit({ topicId: id === draft.topicId ? null : id })}
           />
-        </Scrolling>
+        </ScrollBody>
       </Screen>
       {guard.asking && (
         <Dialog

@@ -6,8 +6,8 @@ import { useText } from '@/hooks/useText';
 import type { QuoteRef } from '@/lib/library/quotes';
 import { useSettings } from '@/store/settings';
 import { usePanelStyle } from '../ui/Panel';
-import { Tappable } from '../ui/Tappable';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { Text } from '../ui/Text';
 
 type Props = {
   quoteRef: QuoteRef;
@@ -37,26 +37,26 @@ export function QuoteRow({
 
   return (
     <View style={[usePanelStyle(), styles.row]}>
-      <Tappable testID="quote-row" style={styles.words} onPress={open}>
+      <Touchable testID="quote-row" style={styles.words} onPress={open}>
         {heading ? (
-          <Words variant="small" tone="gold" scale={scale}>
+          <Text variant="small" tone="gold" scale={scale}>
             {heading}
-          </Words>
+          </Text>
         ) : null}
-        <Words
+        <Text
           variant="listQuote"
           tone={quote ? 'text' : 'muted'}
           scale={scale}
           numberOfLines={maxLines}
         >
           {quote?.text ?? t('quote.deleted')}
-        </Words>
+        </Text>
         {quote && (
-          <Words variant="author" tone="muted" scale={scale}>
+          <Text variant="author" tone="muted" scale={scale}>
             {quote.author}
-          </Words>
+          </Text>
         )}
-      </Tappable>
+      </Touchable>
       {children}
     </View>
   );

@@ -6,8 +6,9 @@ import { useText } from '@/hooks/useText';
 import type { Quote } from '@/lib/library/quotes';
 import { openSheet } from '@/store/overlays';
 import { useSettings } from '@/store/settings';
+import { NotForMeButton } from '../steering/NotForMeButton';
 import { IconButton } from '../ui/IconButton';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 import { CardBackground } from './CardBackground';
 import { CardText } from './CardText';
 import { Heart } from './Heart';
@@ -44,9 +45,9 @@ export function ReadingCard({ quote, on, steadyHeight }: Props): ReactElement {
       >
         {quote.topicId && (
           <View style={[styles.topic, { alignSelf, borderColor: colors.accent }]}>
-            <Words variant="small" scale={scale} style={{ color: colors.accent }}>
+            <Text variant="small" scale={scale} style={{ color: colors.accent }}>
               {t(`topics.${quote.topicId}`)}
-            </Words>
+            </Text>
           </View>
         )}
         <CardText
@@ -71,6 +72,7 @@ export function ReadingCard({ quote, on, steadyHeight }: Props): ReactElement {
               onPress={() => openSheet({ kind: 'style', quote })}
             />
           )}
+          <NotForMeButton quote={quote} color={colors.accent} />
         </View>
       </ScrollView>
     </CardBackground>

@@ -6,20 +6,20 @@ import type { Progress } from '@/lib/picks/progress';
 import { Icon } from '../ui/Icon';
 import { usePanelStyle } from '../ui/Panel';
 import { ProgressLine } from '../ui/ProgressLine';
-import { Tappable } from '../ui/Tappable';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { Text } from '../ui/Text';
 
 /** How far the reader is through the pool, and the way to History. */
-export function TodayBar({ progress }: { progress: Progress }): ReactElement {
+export function TodayBar({ progress }: { progress: Progress | null }): ReactElement {
   const t = useText();
   const pill = [usePanelStyle(), styles.pill];
   return (
     <View style={styles.bar}>
-      {progress.total > 0 && (
+      {progress && progress.seen > 0 && (
         <View style={[pill, styles.progress]}>
-          <Words variant="small" tone="muted">
+          <Text variant="small" tone="muted">
             {t('today.progress', progress)}
-          </Words>
+          </Text>
           <ProgressLine
             label={t('today.progressLabel')}
             value={progress.seen}
@@ -27,14 +27,14 @@ export function TodayBar({ progress }: { progress: Progress }): ReactElement {
           />
         </View>
       )}
-      <Tappable onPress={() => router.push('/history')}>
+      <Touchable onPress={() => router.push('/history')}>
         <View style={pill}>
           <Icon name="history" size={16} />
-          <Words variant="small" tone="muted">
+          <Text variant="small" tone="muted">
             {t('history.title')}
-          </Words>
+          </Text>
         </View>
-      </Tappable>
+      </Touchable>
     </View>
   );
 }

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useText } from '@/hooks/useText';
 import type { Reminder } from '@/lib/db/reminders';
-import { removeReminder, switchReminder } from '@/store/reminders';
+import { removeReminderWithUndo, switchReminder } from '@/store/reminders';
 import { IconButton } from '../ui/IconButton';
 import { Panel } from '../ui/Panel';
-import { Tappable } from '../ui/Tappable';
+import { Touchable } from '../ui/Touchable';
 import { Toggle } from '../ui/Toggle';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 type Props = { reminder: Reminder; blocked: boolean; onEdit: () => void };
 
@@ -17,11 +17,11 @@ export function ReminderRow({ reminder, blocked, onEdit }: Props): ReactElement 
   const time = useDateFormats().timeText(reminder.time);
   return (
     <Panel testID="reminder-row" style={styles.row}>
-      <Tappable aria-label={t('reminders.change', { time })} style={styles.time} onPress={onEdit}>
-        <Words variant="strong" scale={1.2} tone={reminder.enabled && !blocked ? 'text' : 'muted'}>
+      <Touchable aria-label={t('reminders.change', { time })} style={styles.time} onPress={onEdit}>
+        <Text variant="strong" scale={1.2} tone={reminder.enabled && !blocked ? 'text' : 'muted'}>
           {time}
-        </Words>
-      </Tappable>
+        </Text>
+      </Touchable>
       <Toggle
         label={t('reminders.switch', { time })}
         on={reminder.enabled}
@@ -31,7 +31,7 @@ export function ReminderRow({ reminder, blocked, onEdit }: Props): ReactElement 
       <IconButton
         icon="trash-can-outline"
         label={t('reminders.delete', { time })}
-        onPress={() => void removeReminder(reminder.id)}
+        onPress={() => void removeReminderWithUndo(reminder)}
       />
     </Panel>
   );

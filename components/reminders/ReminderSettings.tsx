@@ -1,34 +1,34 @@
 import { useState, type ReactElement } from 'react';
 import { useDateFormats } from '@/hooks/useDateFormats';
-import { useOutcome } from '@/hooks/useOutcome';
+import { useRefreshState } from '@/hooks/useRefreshState';
 import { useReminderBlock } from '@/hooks/useReminderBlock';
 import { useText } from '@/hooks/useText';
 import type { WallTime } from '@/lib/clock';
 import type { Reminder } from '@/lib/db/reminders';
-import { MAX_REMINDERS, suggestTime } from '@/lib/reminders/rules';
+import { MAX_REMINDERS, suggestTime, validateReminder } from '@/lib/reminders/rules';
 import {
   HAS_EXACT_ALARM_PAGE,
   openAppSettings,
   openExactAlarmPage,
 } from '@/lib/reminders/systemSettings';
-import { addReminder, saveReminder, useReminders } from '@/store/reminders';
+import { addReminder, saveReminder, sendTestReminder, useReminders } from '@/store/reminders';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 import { ReminderRow } from './ReminderRow';
 import { TimeDialog } from './TimeDialog';
 
 function NextReminder(): ReactElement | null {
   const t = useText();
   const { dateText, timeText } = useDateFormats();
-  const today = useOutcome('settled')?.today;
-  const next = useOutcome('reminders')?.next;
+  const today = useRefreshState('daily')?.today;
+  const next = useRefreshState('reminders')?.next;
   if (!next) return null;
   const when = { date: dateText(next.day), time: timeText(next.time) };
   return (
-    <Words variant="small" tone="muted" centered>
+    <Text variant="small" tone="muted" centered>
       {t(next.day === today ? 'reminders.nextToday' : 'reminders.nextOn', when)}
-    </Words>
+    </Text>
   );
 }
 
@@ -70,6 +70,13 @@ export function ReminderSettings(): ReactElement {
         onPress={() => setEditing('new')}
       />
       <NextReminder />
+      {block !== 'denied' && (
+        <Button
+          kind="plain"
+          label={t('reminders.sendTest')}
+          onPress={() => void sendTestReminder()}
+        />
+      )}
       {HAS_EXACT_ALARM_PAGE && (
         <Row
           icon="alarm"
@@ -81,6 +88,9 @@ export function ReminderSettings(): ReactElement {
       {editing && (
         <TimeDialog
           initial={editing === 'new' ? suggestTime(reminders) : editing.time}
+          validate={(time) =>
+            validateReminder({ id: editing === 'new' ? '' : editing.id, time }, reminders)
+          }
           onChoose={choose}
           onCancel={() => setEditing(null)}
         />

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { LANGUAGE_CODES, LANGUAGES } from '@/constants/languages';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
-import { feelChoice } from '@/lib/haptics';
+import { selectionHaptic } from '@/lib/haptics';
 import { changeSettings, useSettings } from '@/store/settings';
 import { Icon } from '../ui/Icon';
 import { usePanelStyle } from '../ui/Panel';
-import { Tappable } from '../ui/Tappable';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { Text } from '../ui/Text';
 
 export function LanguageList(): ReactElement {
   const t = useText();
@@ -18,7 +18,7 @@ export function LanguageList(): ReactElement {
   return (
     <View role="radiogroup" aria-label={t('settings.language')} style={styles.grid}>
       {LANGUAGE_CODES.map((language) => (
-        <Tappable
+        <Touchable
           key={language}
           role="radio"
           aria-checked={language === chosen}
@@ -29,13 +29,13 @@ export function LanguageList(): ReactElement {
             language === chosen && { borderColor: gold, backgroundColor: goldTint },
           ]}
           onPress={() => {
-            feelChoice();
+            selectionHaptic();
             void changeSettings({ language });
           }}
         >
-          <Words style={styles.name}>{LANGUAGES[language].name}</Words>
+          <Text style={styles.name}>{LANGUAGES[language].name}</Text>
           {language === chosen && <Icon name="check" size={18} color={gold} />}
-        </Tappable>
+        </Touchable>
       ))}
     </View>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={{ gap: 8, marginBottom: 16 }}>
-      <Words role="heading" aria-level={2} variant="author" tone="muted" style={{ marginLeft: 4 }}>
+      <Text role="heading" aria-level={2} variant="author" tone="muted" style={{ marginLeft: 4 }}>
         {title}
-      </Words>
+      </Text>
       {children}
     </View>
   );

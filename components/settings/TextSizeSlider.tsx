@@ -7,7 +7,7 @@ import { useText } from '@/hooks/useText';
 import { changeSettings, useSettings } from '@/store/settings';
 import { IconButton } from '../ui/IconButton';
 import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 const LAST_STEP = TEXT_SCALES.length - 1;
 
@@ -28,13 +28,13 @@ export function TextSizeSlider(): ReactElement {
   return (
     <Panel>
       <View style={styles.line}>
-        <Words style={styles.fill}>{t('settings.textSize')}</Words>
-        <Words
+        <Text style={styles.fill}>{t('settings.textSize')}</Text>
+        <Text
           variant="listQuote"
           tone="muted"
           scale={scale}
           style={styles.sample}
-        >{`${Math.round(scale * 100)}%`}</Words>
+        >{`${Math.round(scale * 100)}%`}</Text>
       </View>
       <View style={styles.line}>
         <IconButton

@@ -4,7 +4,7 @@ import { useText } from '@/hooks/useText';
 import { changeSettings, useSettings } from '@/store/settings';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 const CHOICES: ThemeChoice[] = ['light', 'dark', 'system'];
 
@@ -13,7 +13,7 @@ export function ThemeChoices(): ReactElement {
   const chosen = useSettings((settings) => settings.theme);
   return (
     <Panel>
-      <Words>{t('settings.theme')}</Words>
+      <Text>{t('settings.theme')}</Text>
       <ChipGroup role="radiogroup" aria-label={t('settings.theme')}>
         {CHOICES.map((theme) => (
           <Chip

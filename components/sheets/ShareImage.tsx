@@ -8,7 +8,7 @@ import { IMAGE_SIZES, type ImageShape } from '@/lib/share/shapes';
 import { useSettings } from '@/store/settings';
 import { CardBackground } from '../quotes/CardBackground';
 import { CardText } from '../quotes/CardText';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 
 /** The image is designed as a card this wide, then scaled. */
 const DESIGN_WIDTH = 360;
@@ -53,7 +53,7 @@ export function ShareImage({ quote, shape, width, ref, onFitted }: Props): React
             allowFontScaling={false}
           />
         </View>
-        <Words
+        <Text
           variant="tiny"
           scale={unit}
           allowFontScaling={false}
@@ -61,7 +61,7 @@ export function ShareImage({ quote, shape, width, ref, onFitted }: Props): React
           style={[styles.label, { color: colors.accent, bottom: (CLEAR_ENDS[shape] - 30) * unit }]}
         >
           {t('appName')}
-        </Words>
+        </Text>
       </CardBackground>
     </View>
   );

@@ -9,8 +9,8 @@ import { useText } from '@/hooks/useText';
 import { closeSheet } from '@/store/overlays';
 import { ToastHost } from '../layout/ToastHost';
 import { IconButton } from '../ui/IconButton';
-import { Layer } from '../ui/Layer';
-import { Words } from '../ui/Words';
+import { Modal } from '../ui/Modal';
+import { Text } from '../ui/Text';
 
 const SLIDE = { duration: 220 };
 
@@ -18,10 +18,12 @@ function Handle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: usePalette().muted }]} />;
 }
 
-function Ground({ style }: { style?: View['props']['style'] }): ReactElement {
+function Background({ style }: { style?: View['props']['style'] }): ReactElement {
   const { background, border } = usePalette();
   return (
-    <View style={[style, styles.ground, { backgroundColor: background, borderColor: border }]} />
+    <View
+      style={[style, styles.background, { backgroundColor: background, borderColor: border }]}
+    />
   );
 }
 
@@ -39,7 +41,7 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
   const slideAway = (): void => sheet.current?.close();
 
   return (
-    <Layer label={title} onDismiss={closeSheet}>
+    <Modal label={title} onDismiss={closeSheet}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().scrim }}>
         <Pressable
           aria-hidden
@@ -59,16 +61,16 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
           topInset={insets.top + 16}
           activeOffsetY={[-10, 10]}
           handleComponent={Handle}
-          backgroundComponent={Ground}
+          backgroundComponent={Background}
           onClose={closeSheet}
         >
           <BottomSheetScrollView
             contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + 16 }}
           >
             <View style={styles.header}>
-              <Words role="heading" variant="heading">
+              <Text role="heading" variant="heading">
                 {title}
-              </Words>
+              </Text>
               <IconButton icon="close" label={t('common.close')} onPress={slideAway} />
             </View>
             {children}
@@ -77,13 +79,13 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
         {offScreen}
         <ToastHost />
       </GestureHandlerRootView>
-    </Layer>
+    </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   handle: { width: 36, height: 4, borderRadius: 2, marginVertical: 10, alignSelf: 'center' },
-  ground: {
+  background: {
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopLeftRadius: 20,

@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Toggle } from '../ui/Toggle';
-import { Words } from '../ui/Words';
+import { Text } from '../ui/Text';
 import { Sheet } from './Sheet';
 import { StyleCarousel } from './StyleCarousel';
 
@@ -41,14 +41,14 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
           onPress={() => setIndex(index - 1)}
         />
         <View aria-live="polite">
-          <Words variant="strong" centered>
+          <Text variant="strong" centered>
             {t(`style.names.${id}` as 'style.names.1')}
-          </Words>
-          <Words
+          </Text>
+          <Text
             variant="small"
             tone="muted"
             centered
-          >{`${index + 1} / ${CARD_STYLES.length}`}</Words>
+          >{`${index + 1} / ${CARD_STYLES.length}`}</Text>
         </View>
         <IconButton
           icon="chevron-right"

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { Tappable, type TappableProps } from './Tappable';
-import { Words } from './Words';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Text } from './Text';
 
 const TONES = { main: 'onButton', plain: 'text', danger: 'danger' } as const;
 
-type Props = TappableProps & { label: string; kind?: keyof typeof TONES };
+type Props = TouchableProps & { label: string; kind?: keyof typeof TONES };
 
 export function Button({ label, kind = 'main', style, ...rest }: Props): ReactElement {
   const palette = usePalette();
@@ -15,11 +15,11 @@ export function Button({ label, kind = 'main', style, ...rest }: Props): ReactEl
       ? { minHeight: 56, backgroundColor: palette.button }
       : { minHeight: 48, borderWidth: 1, borderColor: palette.border };
   return (
-    <Tappable style={[styles.pill, look, style]} {...rest}>
-      <Words variant="strong" tone={TONES[kind]} centered>
+    <Touchable style={[styles.pill, look, style]} {...rest}>
+      <Text variant="strong" tone={TONES[kind]} centered>
         {label}
-      </Words>
-    </Tappable>
+      </Text>
+    </Touchable>
   );
 }
 

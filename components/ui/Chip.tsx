@@ -1,31 +1,40 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { feelChoice } from '@/lib/haptics';
+import { selectionHaptic } from '@/lib/haptics';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { Text } from './Text';
 
 type Props = {
   label: string;
   chosen: boolean;
   onPress: () => void;
   role?: 'checkbox' | 'radio';
+  disabled?: boolean;
   testID?: string;
 };
 
-export function Chip({ label, chosen, onPress, role = 'checkbox', testID }: Props): ReactElement {
+export function Chip({
+  label,
+  chosen,
+  onPress,
+  role = 'checkbox',
+  disabled,
+  testID,
+}: Props): ReactElement {
   const palette = usePalette();
   const look = chosen
     ? { borderColor: palette.gold, backgroundColor: palette.goldTint }
     : { borderColor: palette.border, backgroundColor: palette.surface, paddingHorizontal: 22 };
   return (
-    <Tappable
+    <Touchable
       role={role}
       aria-checked={chosen}
+      disabled={disabled}
       testID={testID}
       onPress={() => {
-        feelChoice();
+        selectionHaptic();
         onPress();
       }}
     >
@@ -35,9 +44,9 @@ export function Chip({ label, chosen, onPress, role = 'checkbox', testID }: Prop
             <Icon name="check" size={16} color={palette.gold} />
           </View>
         )}
-        <Words tone={chosen ? 'text' : 'muted'}>{label}</Words>
+        <Text tone={chosen ? 'text' : 'muted'}>{label}</Text>
       </View>
-    </Tappable>
+    </Touchable>
   );
 }
 

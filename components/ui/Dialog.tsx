@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
-import { Layer } from './Layer';
+import { Modal } from './Modal';
 import { Panel } from './Panel';
-import { Words } from './Words';
+import { Text } from './Text';
 
 type Choice = { label: string; onPress: () => void };
 
@@ -12,6 +12,7 @@ type Props = {
   title: string;
   message?: string;
   confirm: Choice;
+  alternative?: Choice;
   cancel: Choice;
   destructive?: boolean;
   children?: ReactNode;
@@ -21,32 +22,34 @@ export function Dialog({
   title,
   message,
   confirm,
+  alternative,
   cancel,
   destructive,
   children,
 }: Props): ReactElement {
   return (
-    <Layer label={title} onDismiss={cancel.onPress}>
+    <Modal label={title} onDismiss={cancel.onPress}>
       <ScrollView
         style={{ backgroundColor: usePalette().scrim }}
         contentContainerStyle={styles.scrim}
         keyboardShouldPersistTaps="handled"
       >
         <Panel style={styles.panel}>
-          <Words role="heading" variant="heading" centered>
+          <Text role="heading" variant="heading" centered>
             {title}
-          </Words>
+          </Text>
           {message ? (
-            <Words tone="muted" centered>
+            <Text tone="muted" centered>
               {message}
-            </Words>
+            </Text>
           ) : null}
           {children}
           <Button kind={destructive ? 'danger' : 'main'} {...confirm} />
+          {alternative && <Button kind="plain" {...alternative} />}
           <Button kind="plain" {...cancel} />
         </Panel>
       </ScrollView>
-    </Layer>
+    </Modal>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { Text } from './Text';
 
 type Props = {
   icon: IconName;
@@ -17,13 +17,13 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
     <View style={styles.box}>
       <Icon name={icon} size={40} color={usePalette().gold} />
       {title ? (
-        <Words variant="heading" centered>
+        <Text variant="heading" centered>
           {title}
-        </Words>
+        </Text>
       ) : null}
-      <Words variant={title ? 'body' : 'listQuote'} tone="muted" centered>
+      <Text variant={title ? 'body' : 'listQuote'} tone="muted" centered>
         {message}
-      </Words>
+      </Text>
       {action && <Button {...action} />}
     </View>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
-import { Tappable, type TappableProps } from './Tappable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = TappableProps & { icon: IconName; label: string; color?: string };
+type Props = TouchableProps & { icon: IconName; label: string; color?: string };
 
 export function IconButton({ icon, label, color, style, ...rest }: Props): ReactElement {
   return (
-    <Tappable aria-label={label} style={[{ alignItems: 'center' }, style]} {...rest}>
+    <Touchable aria-label={label} style={[{ alignItems: 'center' }, style]} {...rest}>
       <Icon name={icon} color={color} />
-    </Tappable>
+    </Touchable>
   );
 }

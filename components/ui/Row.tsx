@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { usePanelStyle } from './Panel';
-import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { Text } from './Text';
 
 type Props = {
   label: string;
@@ -23,20 +23,20 @@ export function Row({ label, icon, detail, onPress, children }: Props): ReactEle
     <>
       {icon && <Icon name={icon} size={22} color={gold} />}
       <View style={styles.words}>
-        <Words>{label}</Words>
+        <Text>{label}</Text>
         {detail ? (
-          <Words variant="small" tone="muted">
+          <Text variant="small" tone="muted">
             {detail}
-          </Words>
+          </Text>
         ) : null}
       </View>
       {onPress ? <Icon name="chevron-right" size={22} /> : children}
     </>
   );
   return onPress ? (
-    <Tappable style={style} onPress={onPress}>
+    <Touchable style={style} onPress={onPress}>
       {content}
-    </Tappable>
+    </Touchable>
   ) : (
     <View style={style}>{content}</View>
   );

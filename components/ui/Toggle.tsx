@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { feelChoice } from '@/lib/haptics';
-import { Tappable } from './Tappable';
+import { selectionHaptic } from '@/lib/haptics';
+import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
@@ -15,14 +15,14 @@ type Props = {
 export function Toggle({ label, on, onChange, disabled, testID }: Props): ReactElement {
   const { gold, muted, surface } = usePalette();
   return (
-    <Tappable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={on}
       disabled={disabled}
       testID={testID}
       onPress={() => {
-        feelChoice();
+        selectionHaptic();
         onChange(!on);
       }}
     >
@@ -39,7 +39,7 @@ export function Toggle({ label, on, onChange, disabled, testID }: Props): ReactE
           ]}
         />
       </View>
-    </Tappable>
+    </Touchable>
   );
 }
 

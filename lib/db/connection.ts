@@ -1,5 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import pLimit from 'p-limit';
+import { now } from '../clock';
 import { MIGRATIONS } from './schema';
 
 export type Database = Pick<SQLiteDatabase, 'runAsync' | 'getFirstAsync' | 'getAllAsync'>;
@@ -13,8 +14,10 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   if (version === MIGRATIONS.length) return;
-  const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`];
-  await db.withTransactionAsync(() => db.execAsync(steps.join(';')));
+  const steps = MIGRATIONS.slice(version).map((migration) => migration(now().date));
+  await db.withTransactionAsync(() =>
+    db.execAsync(`${steps.join(';')}; PRAGMA user_version = ${MIGRATIONS.length}`),
+  );
 }
 
 // Overlapping transactions on one handle are not atomic, so all work waits in one queue.

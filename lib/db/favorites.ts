@@ -1,12 +1,12 @@
 import type { QuoteRef } from '../library/quotes';
 import type { Database } from './connection';
-import { selectTuples } from './tuples';
+import { selectRows } from './selectRows';
 
 /** When each quote was favorited. */
 export type Favorites = ReadonlyMap<QuoteRef, number>;
 
 export async function readFavorites(db: Database): Promise<Favorites> {
-  return new Map(await selectTuples<[QuoteRef, number]>(db, 'quote_ref, created_at', 'favorite'));
+  return new Map(await selectRows<[QuoteRef, number]>(db, 'favorite', 'quote_ref, created_at'));
 }
 
 export async function insertFavorite(

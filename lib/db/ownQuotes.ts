@@ -1,34 +1,32 @@
-import type { LocalDate } from '../clock';
-import { ownRef, type OwnQuote } from '../library/quotes';
+import { byOwnRef, ownRef, type OwnQuote, type OwnQuotes, type QuoteRef } from '../library/quotes';
 import type { Database } from './connection';
 import { deleteFavorite } from './favorites';
-import { selectTuples } from './tuples';
+import { isDamaged, selectRows } from './selectRows';
 
-/** Newest first. */
-export async function readOwnQuotes(db: Database): Promise<OwnQuote[]> {
-  const rows = await selectTuples<[string, string, string | null, OwnQuote['topicId']]>(
+/** All of them, or only those among `refs`. Newest first. */
+export async function readOwnQuotes(db: Database, refs?: QuoteRef[]): Promise<OwnQuotes> {
+  const among = refs ? "WHERE id IN (SELECT replace(value, 'user:', '') FROM json_each(?))" : '';
+  const rows = await selectRows<[string, string, string | null, OwnQuote['topicId']]>(
     db,
+    'user_quote',
     'id, text, author, topic_id',
-    'user_quote ORDER BY rowid DESC',
+    `${among} ORDER BY rowid DESC`,
+    refs && [JSON.stringify(refs)],
   );
-  return rows.map(([id, text, author, topicId]) => ({ id, text, author, topicId }));
+  return byOwnRef(rows.map(([id, text, author, topicId]) => ({ id, text, author, topicId })));
 }
 
-export function readOwnQuotesPickedSince(db: Database, date: LocalDate): Promise<OwnQuote[]> {
-  return db.getAllAsync<OwnQuote>(
-    `SELECT id, text, author, topic_id AS topicId FROM user_quote
-     WHERE id IN (SELECT replace(quote_ref, 'user:', '') FROM daily_pick WHERE date >= ?)`,
-    [date],
-  );
-}
-
-export async function readOwnQuoteTopics(db: Database): Promise<Map<string, OwnQuote['topicId']>> {
-  const rows = await selectTuples<[string, OwnQuote['topicId']]>(
+/** Picking needs no text, which is most of the table. */
+export async function readOwnQuoteTopics(
+  db: Database,
+): Promise<Map<QuoteRef, Pick<OwnQuote, 'topicId'>>> {
+  const rows = await selectRows<[string, OwnQuote['topicId']]>(
     db,
+    'user_quote',
     'id, topic_id',
-    'user_quote ORDER BY rowid',
+    'ORDER BY rowid',
   );
-  return new Map(rows.map(([id, topicId]) => [ownRef(id), topicId]));
+  return new Map(rows.map(([id, topicId]) => [ownRef(id), { topicId }]));
 }
 
 export async function writeOwnQuote(db: Database, quote: OwnQuote, instant: number): Promise<void> {
@@ -42,5 +40,5 @@ export async function writeOwnQuote(db: Database, quote: OwnQuote, instant: numb
 /** Its past picks stay, and read "Deleted quote". */
 export async function deleteOwnQuote(db: Database, id: string): Promise<void> {
   await db.runAsync('DELETE FROM user_quote WHERE id = ?', [id]);
-  await deleteFavorite(db, ownRef(id));
+  if (!isDamaged('favorite')) await deleteFavorite(db, ownRef(id));
 }

@@ -1,47 +1,102 @@
 import type { LocalDate } from '../clock';
-import type { DayPick } from '../picks/plan';
+import { PICK_STATUSES, type DayPick, type Showing } from '../picks/types';
 import type { Database } from './connection';
+import { selectRows } from './selectRows';
 
-/** Oldest first. Ten years of rows cross from SQLite far faster as one string. */
-export async function readPicks(db: Database): Promise<DayPick[]> {
-  const row = await db.getFirstAsync<{ lines: string | null }>(
-    `SELECT group_concat(date || fixed || cycle_no || ' ' || quote_ref, char(10)) AS lines
-     FROM (SELECT * FROM daily_pick ORDER BY date)`,
+async function selectPicks(db: Database, clauses: string, params?: string[]): Promise<DayPick[]> {
+  const rows = await selectRows<[LocalDate, string, number, number]>(
+    db,
+    'daily_pick',
+    'date, quote_ref, cycle_no, status',
+    clauses,
+    params,
   );
-  return (row?.lines?.split('\n') ?? []).map((line) => {
-    const gap = line.indexOf(' ');
-    return {
-      date: line.slice(0, 10),
-      fixed: line[10] === '1',
-      cycle: +line.slice(11, gap),
-      ref: line.slice(gap + 1),
-    };
-  });
+  return rows.map(([date, ref, cycle, status]) => ({
+    date,
+    ref,
+    cycle,
+    status: PICK_STATUSES[status] ?? 'seen',
+  }));
 }
 
-export async function replacePicks(
+/** Oldest first. */
+export const readPicks = (db: Database): Promise<DayPick[]> => selectPicks(db, 'ORDER BY date');
+
+/**
+ * Today's pick, if it holds whatever became of the days before it. A planned repeat does not:
+ * should those days have gone unseen, their quotes come first.
+ */
+export async function readCertainPick(
   db: Database,
-  dropped: DayPick[],
-  added: DayPick[],
+  today: LocalDate,
+): Promise<DayPick | undefined> {
+  const [pick] = await selectPicks(
+    db,
+    `AS pick WHERE date = ?1 AND (
+       status != 0
+       OR (SELECT status FROM daily_pick WHERE date < ?1 ORDER BY date DESC LIMIT 1) != 0
+       OR NOT EXISTS (
+         SELECT 1 FROM daily_pick
+         WHERE quote_ref = pick.quote_ref AND date != ?1 AND (date < ?1 OR status != 0)
+         UNION ALL SELECT 1 FROM replaced_pick WHERE quote_ref = pick.quote_ref))`,
+    [today],
+  );
+  return pick;
+}
+
+export async function deletePicks(db: Database, dates: LocalDate[]): Promise<void> {
+  await db.runAsync('DELETE FROM daily_pick WHERE date IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(dates),
+  ]);
+}
+
+export async function writePicks(db: Database, picks: DayPick[], instant: number): Promise<void> {
+  await db.runAsync(
+    `REPLACE INTO daily_pick
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ? FROM json_each(?)`,
+    [
+      instant,
+      JSON.stringify(
+        picks.map(({ date, ref, cycle, status }) => [
+          date,
+          ref,
+          cycle,
+          PICK_STATUSES.indexOf(status),
+        ]),
+      ),
+    ],
+  );
+}
+
+/** Quotes that were seen and then lost their date to another, as a hidden one does. */
+export async function readReplacedPicks(db: Database): Promise<Showing[]> {
+  const rows = await selectRows<[LocalDate, string, number]>(
+    db,
+    'replaced_pick',
+    'date, quote_ref, cycle_no',
+  );
+  return rows.map(([date, ref, cycle]) => ({ date, ref, cycle }));
+}
+
+export async function insertReplacedPicks(db: Database, picks: Showing[]): Promise<void> {
+  await db.runAsync(
+    `INSERT OR IGNORE INTO replaced_pick
+     SELECT value ->> 'date', value ->> 'ref', value ->> 'cycle' FROM json_each(?)`,
+    [JSON.stringify(picks)],
+  );
+}
+
+/** Gives these dates these quotes. A seen quote that loses its date still counts as seen. */
+export async function overridePicks(
+  db: Database,
+  picks: DayPick[],
   instant: number,
 ): Promise<void> {
-  await db.runAsync('DELETE FROM daily_pick WHERE date IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(dropped.map(({ date }) => date)),
-  ]);
   await db.runAsync(
-    `INSERT INTO daily_pick
-     SELECT value ->> 'date', value ->> 'ref', value ->> 'cycle', value ->> 'fixed', ? FROM json_each(?)`,
-    [instant, JSON.stringify(added)],
+    `INSERT OR IGNORE INTO replaced_pick
+     SELECT date, quote_ref, cycle_no FROM json_each(?) CROSS JOIN daily_pick ON date = value ->> 'date'
+     WHERE status != 0 AND quote_ref != value ->> 'ref'`,
+    [JSON.stringify(picks)],
   );
-}
-
-/** The day on which the plan was last settled, and the pool that it was drawn from. */
-export type PlanBasis = { date: LocalDate; pool: string };
-
-export function readPlanBasis(db: Database): Promise<PlanBasis | null> {
-  return db.getFirstAsync<PlanBasis>('SELECT date, pool FROM plan_basis');
-}
-
-export async function writePlanBasis(db: Database, { date, pool }: PlanBasis): Promise<void> {
-  await db.runAsync('REPLACE INTO plan_basis VALUES (1, ?, ?)', [date, pool]);
+  await writePicks(db, picks, instant);
 }

@@ -1,14 +1,18 @@
 import type { WallTime } from '../clock';
 import type { Database } from './connection';
+import { selectRows } from './selectRows';
 
 export type Reminder = { id: string; time: WallTime; enabled: boolean };
 
 /** Earliest first. */
 export async function readReminders(db: Database): Promise<Reminder[]> {
-  const rows = await db.getAllAsync<{ id: string; time: WallTime; enabled: number }>(
-    'SELECT id, time, enabled FROM reminder ORDER BY time',
+  const rows = await selectRows<[string, WallTime, number]>(
+    db,
+    'reminder',
+    'id, time, enabled',
+    'ORDER BY time',
   );
-  return rows.map((row) => ({ ...row, enabled: row.enabled === 1 }));
+  return rows.map(([id, time, enabled]) => ({ id, time, enabled: enabled === 1 }));
 }
 
 export async function writeReminder(db: Database, { id, time, enabled }: Reminder): Promise<void> {

@@ -1,64 +1,56 @@
-import type { ThemeChoice } from '@/constants/colors';
-import type { Language } from '@/constants/languages';
-import { TOPIC_IDS, type TopicId } from '@/constants/topics';
-import { deviceLanguage } from '../i18n';
+import { parseSettings, type Settings } from '../settings';
 import type { Database } from './connection';
+import { isDamaged, selectRows } from './selectRows';
 
-export type Settings = {
-  language: Language;
-  selectedTopicIds: TopicId[];
-  includeUserQuotes: boolean;
-  theme: ThemeChoice;
-  textScale: number;
-  cardStyleId: number;
-  widgetStyleId: number;
-  onboardingDone: boolean;
+const COLUMNS: Record<keyof Settings, [name: string, type?: 'boolean' | 'json']> = {
+  language: ['language'],
+  selectedTopicIds: ['selected_topic_ids', 'json'],
+  includeUserQuotes: ['include_user_quotes', 'boolean'],
+  drawFrom: ['draw_from'],
+  theme: ['theme'],
+  textScale: ['text_scale'],
+  cardStyleId: ['card_style_id'],
+  widgetStyleId: ['widget_style_id'],
+  onboardingDone: ['onboarding_done', 'boolean'],
+  widgetOfferDate: ['widget_offer_date'],
+  widgetOfferDismissed: ['widget_offer_dismissed', 'boolean'],
+  lastBackupDate: ['last_backup_date'],
+  backupHintShown: ['backup_hint_shown', 'boolean'],
 };
+const KEYS = Object.keys(COLUMNS) as (keyof Settings)[];
+const NAMES = KEYS.map((key) => COLUMNS[key][0]).join();
 
-type Row = Omit<Settings, 'selectedTopicIds' | 'includeUserQuotes' | 'onboardingDone'> & {
-  selectedTopicIds: string;
-  includeUserQuotes: number;
-  onboardingDone: number;
-};
-
-export function firstSettings(): Settings {
-  return {
-    language: deviceLanguage(),
-    selectedTopicIds: [...TOPIC_IDS],
-    includeUserQuotes: true,
-    theme: 'system',
-    textScale: 1,
-    cardStyleId: 1,
-    widgetStyleId: 1,
-    onboardingDone: false,
-  };
+/** Undefined for a value that cannot be read, which the schema then replaces. */
+function decode(value: unknown, type?: 'boolean' | 'json'): unknown {
+  if (type === 'boolean') return value === 0 || value === 1 ? value === 1 : undefined;
+  try {
+    return type === 'json' ? JSON.parse(String(value)) : value;
+  } catch {
+    return undefined;
+  }
 }
 
 export async function readSettings(db: Database): Promise<Settings> {
-  const row = await db.getFirstAsync<Row>(
-    `SELECT language, selected_topic_ids AS selectedTopicIds, theme, text_scale AS textScale,
-       include_user_quotes AS includeUserQuotes, card_style_id AS cardStyleId,
-       widget_style_id AS widgetStyleId, onboarding_done AS onboardingDone
-     FROM settings`,
+  const [row] = await selectRows<unknown[]>(db, 'settings', NAMES);
+  // With this table damaged, onboarding could never be finished.
+  if (!row) return parseSettings({ onboardingDone: isDamaged('settings') });
+  return parseSettings(
+    Object.fromEntries(KEYS.map((key, at) => [key, decode(row[at], COLUMNS[key][1])])),
   );
-  if (!row) return firstSettings();
-  return {
-    ...row,
-    selectedTopicIds: JSON.parse(row.selectedTopicIds) as TopicId[],
-    includeUserQuotes: Boolean(row.includeUserQuotes),
-    onboardingDone: Boolean(row.onboardingDone),
-  };
 }
 
-export async function writeSettings(db: Database, settings: Settings): Promise<void> {
-  await db.runAsync('REPLACE INTO settings VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?)', [
-    settings.language,
-    JSON.stringify(settings.selectedTopicIds),
-    settings.includeUserQuotes,
-    settings.theme,
-    settings.textScale,
-    settings.cardStyleId,
-    settings.widgetStyleId,
-    settings.onboardingDone,
-  ]);
+/** Alters only the fields in `change`. The first write stores the defaults beside them. */
+export async function writeSettings(db: Database, change: Partial<Settings>): Promise<void> {
+  const first = parseSettings(change);
+  const updates = KEYS.filter((key) => key in change).map((key) => {
+    const [name] = COLUMNS[key];
+    return `${name} = excluded.${name}`;
+  });
+  await db.runAsync(
+    `INSERT INTO settings (id, ${NAMES}) VALUES (1, ${KEYS.map(() => '?').join()})
+     ON CONFLICT DO UPDATE SET ${['id = 1', ...updates].join()}`,
+    KEYS.map((key) => first[key]).map((value) =>
+      Array.isArray(value) ? JSON.stringify(value) : value,
+    ),
+  );
 }

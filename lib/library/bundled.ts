@@ -18,7 +18,18 @@ import time from '@/data/quotes/time.json';
 import wisdom from '@/data/quotes/wisdom.json';
 import work from '@/data/quotes/work.json';
 
-type Entry = { id: string; textEn: string; author: string; work: string };
+type Entry = {
+  id: string;
+  textEn: string;
+  author: string;
+  work?: string;
+  /** The poem, speech or essay, where the book's title is only an edition's label. */
+  piece?: string;
+  /** The author's own words, which readers of that language get. */
+  original?: { language: string; text: string };
+  /** No longer picked or searched, but whole wherever a reader has it. */
+  retired?: boolean;
+};
 
 export type LibraryQuote = Entry & { topicId: TopicId };
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '@/constants/languages';
 import { i18n } from '../i18n';
+import { report } from '../report';
 
 type PackFiles = {
   translations: Record<string, string>;
@@ -35,20 +36,18 @@ function packOf(language: Language, translations = {}, authors = {}): LanguagePa
 
 export const ENGLISH_PACK = packOf('en');
 
-let latest = ENGLISH_PACK;
+const loaded = new Map<Language, LanguagePack>([['en', ENGLISH_PACK]]);
 
-/** The pack that was last asked for, which is the reader's even in a task with no screen. */
-export const latestPack = (): LanguagePack => latest;
-
-async function readPack(language: Language): Promise<LanguagePack> {
-  if (language === 'en') return ENGLISH_PACK;
-  const { translations, authors, strings } = await PACK_FILES[language]();
-  i18n.addResourceBundle(language, 'translation', strings);
-  return packOf(language, translations, authors);
-}
-
-/** Loads one language's quotes, author names and interface text. English is always there. */
+/** Loads one language's quotes, author names and interface text. If that fails, gives English. */
 export async function loadLanguagePack(language: Language): Promise<LanguagePack> {
-  if (latest.language !== language) latest = await readPack(language);
-  return latest;
+  if (language !== 'en' && !loaded.has(language)) {
+    try {
+      const { translations, authors, strings } = await PACK_FILES[language]();
+      i18n.addResourceBundle(language, 'translation', strings);
+      loaded.set(language, packOf(language, translations, authors));
+    } catch (error) {
+      report(error);
+    }
+  }
+  return loaded.get(language) ?? ENGLISH_PACK;
 }

@@ -17,6 +17,7 @@ export type Quote = {
   author: string;
   topicId: TopicId | null;
   original?: string;
+  /** In English: `credits.ts` translates it. */
   work?: string;
 };
 
@@ -30,7 +31,7 @@ export function byOwnRef(quotes: OwnQuote[]): Map<QuoteRef, OwnQuote> {
   return new Map(quotes.map((quote) => [ownRef(quote.id), quote]));
 }
 
-/** Null for a quote that was deleted, or has left the library. */
+/** Null for a quote that was deleted, or is from a newer library. */
 export function findQuote(ref: QuoteRef, pack: LanguagePack, ownQuotes: OwnQuotes): Quote | null {
   const own = ownQuotes.get(ref);
   if (own) {
@@ -38,13 +39,14 @@ export function findQuote(ref: QuoteRef, pack: LanguagePack, ownQuotes: OwnQuote
   }
   const entry = LIBRARY.get(ref);
   if (!entry) return null;
-  const translation = pack.translations[entry.id];
+  const translation =
+    entry.original?.language === pack.language ? entry.original.text : pack.translations[entry.id];
   return {
     ref,
     text: translation || entry.textEn,
     original: translation ? entry.textEn : undefined,
     author: pack.authors[entry.author] ?? entry.author,
-    work: entry.work,
+    work: entry.piece ?? entry.work,
     topicId: entry.topicId,
   };
 }

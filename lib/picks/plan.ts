@@ -1,40 +1,77 @@
 import { shiftDate, type LocalDate } from '../clock';
 import type { QuoteRef } from '../library/quotes';
-import { createDealer } from './dealer';
+import { createPicker } from './picker';
+import { byDate, type DayPick, type Showing } from './types';
 
 export const DAYS_PLANNED_AHEAD = 30;
 
-/** `fixed` means that the app has seen this date as today. */
-export type DayPick = { date: LocalDate; ref: QuoteRef; cycle: number; fixed: boolean };
-
 export type PlanInput = {
   today: LocalDate;
-  /** Every stored pick, oldest first. */
+  /** Every pick, oldest first, with the days that were shown already marked. */
   picks: DayPick[];
+  /** Seen quotes that no longer have a date of their own. */
+  replaced: Showing[];
   pool: QuoteRef[];
-  exists: (ref: QuoteRef) => boolean;
-  /** The planned days no longer hold: the pool has changed, or the date has gone back. */
-  replan: boolean;
+  poolChanged: boolean;
+  /** False for a quote that was deleted or hidden. */
+  canShow: (ref: QuoteRef) => boolean;
   random: () => number;
 };
 
-/** The picks from today on, oldest first. A pick that needs no change is returned as it came. */
-export function planPicks({ today, picks, pool, exists, replan, random }: PlanInput): DayPick[] {
+export type Plan = {
+  /** Every pick, oldest first. One that needs no change is the object that came in. */
+  picks: DayPick[];
+  /** Seen quotes that have just lost their date. */
+  replaced: Showing[];
+};
+
+/** Drops the days that passed unseen, and fills today and the days ahead. See docs/picking.md. */
+export function planPicks(input: PlanInput): Plan {
+  const { today, picks, pool, poolChanged, canShow, random } = input;
   const dates = Array.from({ length: DAYS_PLANNED_AHEAD + 1 }, (_, day) => shiftDate(today, day));
-  const stored = picks.filter(({ date, ref }) => date >= today && exists(ref));
-  const storedByDate = new Map(stored.map((pick) => [pick.date, pick]));
+  const [tomorrow, lastDay] = [dates[1]!, dates.at(-1)!];
+  const daysWereSkipped = picks.some(({ date, status }) => date < today && status === 'planned');
+  const nextSeenDay = picks.find(({ date, status }) => date > today && status === 'seen')?.date;
 
-  // A planned pick was drawn knowing all before it, so none after a gap can stay.
-  const firstGap = dates.find((date) => !storedByDate.has(date)) ?? shiftDate(today, dates.length);
-  const kept = stored
-    .filter(({ date, fixed }) => fixed || date === today || (!replan && date < firstGap))
-    .map((pick) => (pick.date === today && !pick.fixed ? { ...pick, fixed: true } : pick));
+  // Tomorrow may have been seen already, before a journey west.
+  const isWithdrawn = ({ date, ref }: DayPick): boolean =>
+    date >= today && date <= tomorrow && !canShow(ref);
 
-  const keptDates = new Set(kept.map(({ date }) => date));
-  const openDates = dates.filter((date) => !keptDates.has(date));
-  if (pool.length === 0 || openDates.length === 0) return kept;
+  function stands(pick: DayPick): boolean {
+    const { date, status } = pick;
+    if (isWithdrawn(pick)) return false;
+    if (status === 'planned') return date === today && !daysWereSkipped;
+    // Presumed days just ahead were jumped over by a clock that has since been corrected.
+    const jumpedOver = date > today && date <= lastDay && date < (nextSeenDay ?? date);
+    return !(status === 'presumed' && jumpedOver && poolChanged);
+  }
 
-  const deal = createDealer([...picks.filter(({ date }) => date < today), ...kept], pool, random);
-  const dealt = openDates.map((date) => ({ date, ...deal(date), fixed: date === today }));
-  return [...kept, ...dealt].sort((a, b) => (a.date < b.date ? -1 : 1));
+  const [standing, beyond, replaced]: [DayPick[], DayPick[], DayPick[]] = [[], [], []];
+  const planned = new Map<LocalDate, DayPick>();
+  for (const pick of picks) {
+    if (stands(pick)) standing.push(pick);
+    else if (isWithdrawn(pick) && pick.status !== 'planned') replaced.push(pick);
+    // If the clock is wrong now, the widget or a reminder may really have shown these.
+    else if (pick.date > lastDay) beyond.push(pick);
+    else if (pick.date === today || (pick.date > today && !poolChanged))
+      planned.set(pick.date, pick);
+  }
+  if (pool.length === 0) return { picks: [...standing, ...beyond].sort(byDate), replaced };
+
+  const pickFor = createPicker({
+    shown: [...input.replaced, ...replaced, ...standing].sort(byDate),
+    pool,
+    reserved: new Set([...planned.values(), ...beyond].map(({ ref }) => ref)),
+    random,
+  });
+  const taken = new Set(standing.filter(({ date }) => date >= today).map(({ date }) => date));
+  const filled = dates
+    .filter((date) => !taken.has(date))
+    .map((date): DayPick => {
+      const before = planned.get(date);
+      const pick = pickFor(date, before?.ref);
+      const same = before?.ref === pick.ref && before.cycle === pick.cycle;
+      return same ? before : { ...pick, status: 'planned' };
+    });
+  return { picks: [...standing, ...filled, ...beyond].sort(byDate), replaced };
 }

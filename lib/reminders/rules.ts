@@ -5,10 +5,13 @@ export const MAX_REMINDERS = 3;
 export const MORNING: WallTime = '08:00';
 const SUGGESTED_TIMES: WallTime[] = [MORNING, '12:00', '20:00'];
 
-export type Refusal = 'invalidTime' | 'duplicate' | 'full';
+export type ReminderError = 'invalidTime' | 'duplicate' | 'full';
 
 /** Why the reminder cannot be saved beside the others, if it cannot. */
-export function refusalOf({ id, time }: Reminder, saved: Reminder[]): Refusal | null {
+export function validateReminder(
+  { id, time }: Pick<Reminder, 'id' | 'time'>,
+  saved: Reminder[],
+): ReminderError | null {
   const others = saved.filter((other) => other.id !== id);
   if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) return 'invalidTime';
   if (others.some((other) => other.time === time)) return 'duplicate';

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { now, wallClockAt } from '../clock';
-import { latestPack } from '../library/languagePack';
+import { instantOf, now, wallClockAt } from '../clock';
+import { parsePayload } from './payload';
 import type { Permission, ReminderScheduler } from './types';
 
 const CHANNEL_ID = 'daily-quote';
@@ -16,17 +16,6 @@ Notifications.setNotificationHandler({
 });
 
 let channelName: string | undefined;
-
-/** Android shows its prompt only once a channel exists. */
-async function nameChannel(): Promise<void> {
-  const name = latestPack().t('notification.channel');
-  if (Platform.OS !== 'android' || name === channelName) return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name,
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-  channelName = name;
-}
 
 function permissionOf({
   granted,
@@ -55,9 +44,29 @@ function triggerAt(date: Date): Notifications.NotificationTriggerInput {
   };
 }
 
+/** On iOS a journey moves the instant, since the trigger follows the wall clock. */
+function dueDateOf({ dueAt, zone }: Record<string, unknown>): Date {
+  const date = new Date(String(dueAt));
+  const zoneNow = now().zone;
+  if (Platform.OS === 'android' || typeof zone !== 'string' || zone === zoneNow) return date;
+  const wall = wallClockAt(date.getTime(), zone);
+  return new Date(instantOf(wall.date, wall.time, zoneNow));
+}
+
 export const scheduler: ReminderScheduler = {
+  // Android tops up every day. iOS seldom lets a closed app run.
+  daysAhead: Platform.OS === 'android' ? 7 : 30,
+
+  async nameChannel(name) {
+    if (Platform.OS !== 'android' || name === channelName) return;
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    channelName = name;
+  },
+
   async requestPermission() {
-    await nameChannel();
     const answer = await Notifications.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
     });
@@ -72,11 +81,11 @@ export const scheduler: ReminderScheduler = {
     return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
   },
 
-  async schedule(reminderId, date, title, body) {
-    await nameChannel();
+  async schedule(reminderId, date, title, body, payload) {
+    const data = { ...payload, dueAt: date.toISOString(), zone: now().zone };
     await Notifications.scheduleNotificationAsync({
       identifier: reminderId,
-      content: { title, body, sound: true, data: { dueAt: date.toISOString() } },
+      content: { title, body, sound: true, data },
       trigger: triggerAt(date),
     });
   },
@@ -89,18 +98,20 @@ export const scheduler: ReminderScheduler = {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
     return requests.map(({ identifier, content }) => ({
       id: identifier,
-      date: new Date(String(content.data?.dueAt)),
+      date: dueDateOf(content.data ?? {}),
       title: content.title ?? '',
       body: content.body ?? '',
+      payload: parsePayload(content.data),
     }));
   },
 
   onTap(listener) {
-    const takeTap = (): void => {
+    const takeTap = ({ notification }: Notifications.NotificationResponse): void => {
       Notifications.clearLastNotificationResponse();
-      listener();
+      listener(parsePayload(notification.request.content.data));
     };
-    if (Notifications.getLastNotificationResponse()) takeTap();
+    const launchTap = Notifications.getLastNotificationResponse();
+    if (launchTap) takeTap(launchTap);
     const subscription = Notifications.addNotificationResponseReceivedListener(takeTap);
     return () => subscription.remove();
   },

@@ -1,96 +1,115 @@
+import { Platform } from 'react-native';
 import { now } from '../clock';
 import { transaction } from '../db/connection';
-import { readLedger, writeLedger, type LedgerEntry } from '../db/ledger';
 import { readReminders } from '../db/reminders';
-import { loadLanguagePack } from '../library/languagePack';
-import { quotesByDate } from '../picks/quotesByDate';
-import type { Settled } from '../picks/settle';
+import {
+  readNotificationRecords,
+  writeNotificationRecords,
+  type NotificationRecord,
+} from '../db/scheduledNotifications';
+import { isDamaged } from '../db/selectRows';
+import type { DailyQuotes } from '../picks/dailyQuotes';
 import { report } from '../report';
-import { findDelivered } from './deliveries';
-import { DUE_WITHIN_MS, planNotices, type PlannedNotice } from './plan';
+import { withTimeout } from '../withTimeout';
+import { findDelivered, recentIds } from './deliveries';
+import { DUE_WITHIN_MS, planNotifications, sameContent, type PlannedNotification } from './plan';
 import { scheduler } from './scheduler';
-import type { Notice, Permission } from './types';
+import { TEST_NOTIFICATION_ID } from './sendTest';
+import type { Permission } from './types';
 
 export type ReminderStatus = {
   access: Permission | 'failed';
-  next?: PlannedNotice;
+  next?: PlannedNotification;
 };
 
-// Android drops alarms on a force stop but still lists them, so each process sets them all once.
-let armed = false;
+const CALL_TIMEOUT_MS = 5000;
 
-/** Has the next refresh set every alarm again, as it must once exact alarms are allowed. */
+export const inTime = <Result>(call: Promise<Result>): Promise<Result> =>
+  withTimeout(call, CALL_TIMEOUT_MS);
+
+let rearm = false;
+
+/**
+ * Has the next refresh set every Android alarm again. A force stop, or a change to the "Alarms &
+ * reminders" grant, drops or delays alarms that are still listed as pending.
+ */
 export function rearmAtNextRefresh(): void {
-  armed = false;
+  rearm = Platform.OS === 'android';
 }
 
-const sameNotice = (a: Notice, b: Notice | undefined): boolean =>
-  a.date.getTime() === b?.date.getTime() && a.title === b.title && a.body === b.body;
-
-const ledgerKey = (entries: LedgerEntry[]): string =>
-  entries
+const keyOf = (records: NotificationRecord[]): string =>
+  records
     .map(({ id, dueAt, delivered }) => [id, dueAt, delivered].join())
     .sort()
     .join();
 
-async function bringInLine(settled: Settled): Promise<ReminderStatus> {
-  const access = await scheduler.readPermission();
+async function reconcileNotifications(daily: DailyQuotes): Promise<ReminderStatus> {
+  const { t } = daily.pack;
+  const access = await inTime(scheduler.readPermission());
   if (access === 'unsupported') return { access };
 
-  const pack = await loadLanguagePack(settled.settings.language);
-  const [reminders, stored] = await transaction((db) =>
-    Promise.all([readReminders(db), readLedger(db)]),
+  const [reminders, records] = await transaction((db) =>
+    Promise.all([readReminders(db), readNotificationRecords(db)]),
   );
-  const pending = await scheduler.listPending();
+  // What is pending is then all that is left of the reader's reminders.
+  if (isDamaged('reminder')) return { access: 'failed' };
+
+  const listed = await inTime(scheduler.listPending());
+  const pending = listed.filter(({ id }) => id !== TEST_NOTIFICATION_ID);
   const moment = now();
-  const delivered = findDelivered(stored, pending, moment.instant);
-  const wanted = planNotices({
+  const rearming = rearm;
+  const delivered = findDelivered(records, pending, moment.instant);
+  const wanted = planNotifications({
     moment,
     reminders: access === 'granted' ? reminders : [],
-    quotes: quotesByDate(settled, pack),
+    daysAhead: scheduler.daysAhead,
+    quotes: daily.quotes,
     pending,
-    deliveredIds: new Set(delivered.map(({ id }) => id)),
-    t: pack.t,
+    // iOS is never late, but skips a time that a journey east has passed over.
+    overdueAreLost: rearming || Platform.OS === 'ios',
+    deliveredIds: recentIds(delivered, moment.instant),
+    t,
   });
 
   const wantedIds = new Set(wanted.map(({ id }) => id));
-  const held = new Map(
-    pending.filter(({ id }) => wantedIds.has(id)).map((notice) => [notice.id, notice]),
-  );
-  let savedKey = ledgerKey(stored);
-  async function saveLedger(): Promise<void> {
-    const entries = [...held.values()].map(({ id, date }) => ({
-      id,
-      dueAt: date.getTime(),
-      delivered: false,
-    }));
-    const ledger = [...delivered, ...entries];
-    if (ledgerKey(ledger) !== savedKey) await transaction((db) => writeLedger(db, ledger));
-    savedKey = ledgerKey(ledger);
+  const held = new Map(pending.filter(({ id }) => wantedIds.has(id)).map((one) => [one.id, one]));
+  let savedKey = keyOf(records);
+  async function saveRecords(): Promise<void> {
+    const current = [
+      ...delivered.filter(({ id }) => !wantedIds.has(id)),
+      ...[...held.values()].map(({ id, date }) => ({ id, dueAt: +date, delivered: false })),
+    ];
+    // Until the picks are saved, the old records are the only trace of the days that were seen.
+    if (!daily.saved || keyOf(current) === savedKey) return;
+    await transaction((db) => writeNotificationRecords(db, current)).catch(report);
+    savedKey = keyOf(current);
   }
 
-  // Struck from the ledger first, so that a cancelled notification never passes for a delivered one.
-  await saveLedger();
-  if (wanted.length === 0 && pending.length > 0) await scheduler.cancelAll();
-  else for (const { id } of pending) if (!wantedIds.has(id)) await scheduler.cancel(id);
+  // Saved first, so that a cancelled notification never passes for a delivered one.
+  await saveRecords();
+  if (wanted.length === 0 && pending.length > 0) await inTime(scheduler.cancelAll());
+  else for (const { id } of pending) if (!wantedIds.has(id)) await inTime(scheduler.cancel(id));
 
   try {
-    for (const notice of wanted) {
-      const due = notice.date.getTime() <= moment.instant + DUE_WITHIN_MS;
-      if (sameNotice(notice, held.get(notice.id)) && (armed || due)) continue;
-      await scheduler.schedule(notice.id, notice.date, notice.title, notice.body);
-      held.set(notice.id, notice);
+    for (const notification of wanted) {
+      const { id, date, title, body, payload } = notification;
+      const before = held.get(id);
+      const unchanged = before && +before.date === +date && sameContent(before, notification);
+      if (unchanged && (!rearming || +date <= moment.instant + DUE_WITHIN_MS)) continue;
+      await inTime(scheduler.nameChannel(t('notification.channel')));
+      await inTime(scheduler.schedule(id, date, title, body, payload));
+      held.set(id, notification);
     }
   } finally {
-    await saveLedger();
+    await saveRecords();
   }
-  armed = true;
-  return { access, next: wanted.find(({ date }) => date.getTime() > moment.instant) };
+  if (rearming) rearm = false;
+  return { access, next: wanted.find(({ date }) => +date > moment.instant) };
 }
 
 /** Makes the system's pending list match the plan. A failure is reported, and shown in Settings. */
-export function syncReminders(settled: Settled): Promise<ReminderStatus> {
-  return bringInLine(settled).catch((error: unknown) => {
+export function syncReminders(daily: DailyQuotes): Promise<ReminderStatus> {
+  return reconcileNotifications(daily).catch((error: unknown) => {
     report(error);
     return { access: 'failed' };
   });

@@ -1,3 +1,5 @@
+import type { ReminderPayload } from './payload';
+
 export type Permission =
   | 'granted'
   | 'denied'
@@ -6,17 +8,33 @@ export type Permission =
   /** A browser. */
   | 'unsupported';
 
-export type Notice = { id: string; date: Date; title: string; body: string };
+export type ScheduledNotification = {
+  id: string;
+  date: Date;
+  title: string;
+  body: string;
+  payload?: ReminderPayload;
+};
 
 /** `reminderId` names one occurrence of a reminder. Scheduling it again replaces it. */
 export interface ReminderScheduler {
+  /** How many occurrences of a reminder to keep pending. */
+  daysAhead: number;
+  /** Android needs its channel before it can prompt or show anything. */
+  nameChannel(name: string): Promise<void>;
   requestPermission(): Promise<'granted' | 'denied'>;
-  schedule(reminderId: string, date: Date, title: string, body: string): Promise<void>;
+  schedule(
+    reminderId: string,
+    date: Date,
+    title: string,
+    body: string,
+    payload?: ReminderPayload,
+  ): Promise<void>;
   cancel(reminderId: string): Promise<void>;
   cancelAll(): Promise<void>;
   /** Never prompts. */
   readPermission(): Promise<Permission>;
-  listPending(): Promise<Notice[]>;
+  listPending(): Promise<ScheduledNotification[]>;
   /** Hears of taps, the one that launched the app included. Returns a function that stops it. */
-  onTap(listener: () => void): () => void;
+  onTap(listener: (payload?: ReminderPayload) => void): () => void;
 }

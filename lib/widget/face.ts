@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { cardStyleOf } from '@/constants/cardStyles';
 import { needsSystemFont, TYPEFACES, type Typeface } from '@/constants/typography';
 import { TODAY_LINK, type WidgetFace } from '@/widgets/timeline';
-import type { Settings } from '../db/settings';
+import type { Settings } from '../settings';
 import { withCredit, type Quote } from '../library/quotes';
 
 type Look = Pick<Settings, 'theme' | 'widgetStyleId'>;

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import type { Palette } from '@/constants/colors';
+import { needsSystemFont, type FontName } from '@/constants/typography';
+import { usePalette } from '@/hooks/usePalette';
+
+type Variant = TextStyle & { fontFamily: FontName; fontSize: number; lineHeight: number };
+
+const VARIANTS = {
+  title: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 28, lineHeight: 36 },
+  heading: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 22, lineHeight: 30 },
+  quote: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 24, lineHeight: 38 },
+  listQuote: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 17, lineHeight: 26 },
+  original: { fontFamily: 'PlayfairDisplay_400Regular_Italic', fontSize: 16, lineHeight: 24 },
+  author: {
+    fontFamily: 'Inter_400Regular',
+    fontSize: 13,
+    lineHeight: 20,
+    letterSpacing: 1.2,
+    textTransform: 'uppercase',
+  },
+  body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
+  strong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 22 },
+  small: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 19 },
+  tiny: { fontFamily: 'Inter_400Regular', fontSize: 10, lineHeight: 14 },
+} satisfies Record<string, Variant>;
+
+/** Hindi's marks rise above and hang below the line. */
+const SYSTEM_LINE_HEIGHT = 1.55;
+
+type Props = Omit<TextProps, 'children'> & {
+  children: string;
+  variant?: keyof typeof VARIANTS;
+  tone?: keyof Palette;
+  font?: FontName;
+  scale?: number;
+  centered?: boolean;
+};
+
+/** All of the app's text. A script that the bundled fonts lack gets the system's, untracked. */
+export function Text({
+  children,
+  variant = 'body',
+  tone = 'text',
+  font,
+  scale = 1,
+  centered,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    letterSpacing = 0,
+    textTransform,
+  }: Variant = VARIANTS[variant];
+  const face: TextStyle = needsSystemFont(children)
+    ? {
+        lineHeight: Math.max(lineHeight, fontSize * SYSTEM_LINE_HEIGHT) * scale,
+        fontWeight: variant === 'strong' ? '600' : '400',
+      }
+    : {
+        fontFamily: font ?? fontFamily,
+        lineHeight: lineHeight * scale,
+        letterSpacing: letterSpacing * scale,
+        textTransform,
+      };
+  const color = usePalette()[tone];
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        face,
+        { color, fontSize: fontSize * scale, maxWidth: '100%' },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+    >
+      {children}
+    </NativeText>
+  );
+}

@@ -1,0 +1,67 @@
+import type { LocalDate, Moment } from '../clock';
+import { transaction } from '../db/connection';
+import { readLastRefresh } from '../db/planBasis';
+import { readNotificationRecords } from '../db/scheduledNotifications';
+import { report } from '../report';
+import type { Settings } from '../settings';
+import { askWhatWasShown } from './askSystem';
+import { decidePicks, type DailyPicks } from './decide';
+import { readPickState, writePickChanges } from './storage';
+import type { DayPick } from './types';
+
+/** What the widget and the reminders may rely on: a restart loses no pick in it. */
+export type StoredPicks = Pick<DailyPicks, 'today' | 'picks'> & {
+  settings: Settings;
+  /** False if the update could not be written. */
+  saved: boolean;
+};
+
+/** Picks that were shown but are not stored yet, as on a full disk. Each update tries again. */
+const unsaved = new Map<LocalDate, DayPick>();
+
+export function noteSeen(pick: DayPick): void {
+  unsaved.set(pick.date, { ...pick, status: 'seen' });
+}
+
+/**
+ * Brings the picks up to date with the day, the pool and what was seen, in one transaction.
+ * `show` gets them before anything is written. It rejects only if they cannot be read.
+ */
+export async function updatePicks(
+  moment: Moment,
+  random: () => number,
+  show: (daily: DailyPicks, widgetPlaced: boolean) => void,
+): Promise<StoredPicks> {
+  const today = moment.date;
+  const [last, records] = await transaction((db) =>
+    Promise.all([readLastRefresh(db), readNotificationRecords(db)]),
+  );
+  const outside = await askWhatWasShown(moment, last, records);
+  const current = { zone: moment.zone, widgetPlaced: outside.widgetPlaced };
+  const moved = last?.zone !== current.zone || last.widgetPlaced !== current.widgetPlaced;
+  let ifUnsaved: StoredPicks | undefined;
+
+  try {
+    const { written, ...stored } = await transaction(async (db) => {
+      const state = await readPickState(db);
+      const { settings } = state;
+      if (!settings.onboardingDone) return { settings, picks: new Map(), written: [] };
+
+      const decision = decidePicks(state, [...unsaved.values()], outside, today, random);
+      for (const pick of decision.changed)
+        if (pick.date === today || pick.status !== 'planned') unsaved.set(pick.date, pick);
+      const writing = [...unsaved.values()];
+      show(decision.daily, outside.widgetPlaced);
+
+      ifUnsaved = { today, settings, picks: decision.picksIfUnsaved, saved: false };
+      await writePickChanges(db, decision, moment, moved ? current : null);
+      return { settings, picks: decision.daily.picks, written: writing };
+    });
+    for (const pick of written) if (unsaved.get(pick.date) === pick) unsaved.delete(pick.date);
+    return { ...stored, today, saved: true };
+  } catch (error) {
+    if (!ifUnsaved) throw error;
+    report(error);
+    return ifUnsaved;
+  }
+}
