@@ -1,4 +1,4 @@
-// Cuts Inter down to Latin script and the icon font down to constants/icons.json: 2 MB less to ship.
+// Cuts the text fonts down to Latin script and the icon font down to constants/icons.json.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
@@ -7,6 +7,22 @@ const require = createRequire(import.meta.url);
 const output = new URL('../assets/generated/', import.meta.url);
 const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
+const TEXT_FONTS = {
+  DancingScript_600SemiBold: 'dancing-script/600SemiBold',
+  Inter_400Regular: 'inter/400Regular',
+  Inter_600SemiBold: 'inter/600SemiBold',
+  Oswald_400Regular: 'oswald/400Regular',
+  PlayfairDisplay_400Regular: 'playfair-display/400Regular',
+  PlayfairDisplay_400Regular_Italic: 'playfair-display/400Regular_Italic',
+  Quicksand_600SemiBold: 'quicksand/600SemiBold',
+  RobotoSlab_400Regular: 'roboto-slab/400Regular',
+  SpaceMono_400Regular: 'space-mono/400Regular',
+};
+
+/** Kerning, ligatures, joined letters and accents: what applies without being asked for. */
+const DEFAULT_FEATURES = ['kern', 'liga', 'clig', 'rlig', 'calt', 'ccmp', 'locl', 'mark', 'mkmk'];
+
+/** With Vietnamese, and the usual punctuation. */
 const LATIN_RANGES = [
   [0x20, 0x17f],
   [0x1a0, 0x1b0],
@@ -20,17 +36,18 @@ const latin = LATIN_RANGES.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, offset) => first + offset),
 );
 
-async function cut(source, name, codePoints) {
+async function cut(source, name, codePoints, keepFeatures = []) {
   const font = readFileSync(require.resolve(source));
   const subset = await subsetFont(font, String.fromCodePoint(...codePoints), {
-    noLayoutClosure: true,
+    keepFeatures,
+    noHinting: true,
   });
   writeFileSync(new URL(name, output), subset);
 }
 
 mkdirSync(output, { recursive: true });
-for (const weight of ['400Regular', '600SemiBold']) {
-  await cut(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`, `Inter_${weight}.ttf`, latin);
+for (const [name, folder] of Object.entries(TEXT_FONTS)) {
+  await cut(`@expo-google-fonts/${folder}/${name}.ttf`, `${name}.ttf`, latin, DEFAULT_FEATURES);
 }
 
 const allGlyphs = require(`${ICON_SET}/glyphmaps/MaterialCommunityIcons.json`);
