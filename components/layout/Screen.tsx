@@ -44,12 +44,7 @@ export function Screen({ title, inTabs, back, action, children }: Props): ReactE
                 onPress={goBack}
               />
             )}
-            <Text
-              role="heading"
-              variant={back ? 'heading' : 'title'}
-              maxFontSizeMultiplier={1.3}
-              style={styles.fill}
-            >
+            <Text role="heading" variant={back ? 'heading' : 'title'} style={styles.fill}>
               {title}
             </Text>
             {action}

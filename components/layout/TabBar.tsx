@@ -42,12 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View style={[styles.pill, chosen && { backgroundColor: goldTint }]}>
                 <Icon name={icon} color={chosen ? gold : muted} />
               </View>
-              <Text
-                variant="tiny"
-                tone={chosen ? 'gold' : 'muted'}
-                numberOfLines={1}
-                allowFontScaling={false}
-              >
+              <Text variant="tiny" tone={chosen ? 'gold' : 'muted'} numberOfLines={1} scale={1}>
                 {t(`tabs.${id}`)}
               </Text>
             </Touchable>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useQuote } from '@/hooks/useQuote';
 import { useText } from '@/hooks/useText';
 import type { QuoteRef } from '@/lib/library/quotes';
-import { useSettings } from '@/store/settings';
 import { usePanelStyle } from '../ui/Panel';
 import { Touchable } from '../ui/Touchable';
 import { Text } from '../ui/Text';
@@ -29,7 +28,6 @@ export function QuoteRow({
 }: Props): ReactElement {
   const t = useText();
   const quote = useQuote(quoteRef);
-  const scale = useSettings((settings) => settings.textScale);
 
   function open(): void {
     if (!ignoresPress?.()) router.navigate({ pathname: '/quote/[ref]', params: { ref: quoteRef } });
@@ -39,20 +37,20 @@ export function QuoteRow({
     <View style={[usePanelStyle(), styles.row]}>
       <Touchable testID="quote-row" style={styles.words} onPress={open}>
         {heading ? (
-          <Text variant="small" tone="gold" scale={scale}>
+          <Text variant="small" tone="gold">
             {heading}
           </Text>
         ) : null}
         <Text
           variant="listQuote"
           tone={quote ? 'text' : 'muted'}
-          scale={scale}
+
           numberOfLines={maxLines}
         >
           {quote?.text ?? t('quote.deleted')}
         </Text>
         {quote && (
-          <Text variant="author" tone="muted" scale={scale}>
+          <Text variant="author" tone="muted">
             {quote.author}
           </Text>
         )}

@@ -29,12 +29,7 @@ export function TextSizeSlider(): ReactElement {
     <Panel>
       <View style={styles.line}>
         <Text style={styles.fill}>{t('settings.textSize')}</Text>
-        <Text
-          variant="listQuote"
-          tone="muted"
-          scale={scale}
-          style={styles.sample}
-        >{`${Math.round(scale * 100)}%`}</Text>
+        <Text variant="listQuote" tone="muted">{`${Math.round(scale * 100)}%`}</Text>
       </View>
       <View style={styles.line}>
         <IconButton
@@ -73,6 +68,5 @@ export function TextSizeSlider(): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
-  sample: { lineHeight: 32 },
   slider: { height: 44 },
 });

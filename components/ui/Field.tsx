@@ -1,22 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { needsSystemFont } from '@/constants/typography';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import { usePanelStyle } from './Panel';
 
 type Props = TextInputProps & { label: string; invalid?: boolean };
 
-/** In the system font, since the reader may type any script. */
+const FONT_SIZE = 16;
+
 export function Field({ label, invalid, style, ...rest }: Props): ReactElement {
   const { text, muted, gold, danger } = usePalette();
+  const fontSize = FONT_SIZE * useTextScale();
+  const fontFamily = needsSystemFont(rest.value || (rest.placeholder ?? ''))
+    ? undefined
+    : 'Inter_400Regular';
   return (
     <TextInput
       aria-label={label}
+      allowFontScaling={false}
       placeholderTextColor={muted}
       selectionColor={gold}
       style={[
         usePanelStyle(),
         styles.field,
-        { color: text },
+        { color: text, fontFamily, fontSize },
         invalid && { borderColor: danger },
         style,
       ]}
@@ -31,6 +39,5 @@ const styles = StyleSheet.create({
     borderRadius: 14,
     paddingHorizontal: 16,
     paddingVertical: 12,
-    fontSize: 16,
   },
 });

@@ -3,12 +3,24 @@ import { Text as NativeText, type TextProps, type TextStyle } from 'react-native
 import type { Palette } from '@/constants/colors';
 import { needsSystemFont, type FontName } from '@/constants/typography';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 
-type Variant = TextStyle & { fontFamily: FontName; fontSize: number; lineHeight: number };
+type Variant = TextStyle & {
+  fontFamily: FontName;
+  fontSize: number;
+  lineHeight: number;
+  /** Large type grows less, so that a long word still fits a small screen. */
+  maxScale?: number;
+};
 
 const VARIANTS = {
-  title: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 28, lineHeight: 36 },
-  heading: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 22, lineHeight: 30 },
+  title: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 28, lineHeight: 36, maxScale: 1.25 },
+  heading: {
+    fontFamily: 'PlayfairDisplay_400Regular',
+    fontSize: 22,
+    lineHeight: 30,
+    maxScale: 1.45,
+  },
   quote: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 24, lineHeight: 38 },
   listQuote: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 17, lineHeight: 26 },
   original: { fontFamily: 'PlayfairDisplay_400Regular_Italic', fontSize: 16, lineHeight: 24 },
@@ -33,7 +45,10 @@ type Props = Omit<TextProps, 'children'> & {
   variant?: keyof typeof VARIANTS;
   tone?: keyof Palette;
   font?: FontName;
+  /** Replaces the reader's and the system's text size, as an image or a fitted card needs. */
   scale?: number;
+  /** Limits how far their text size enlarges this text. */
+  maxScale?: number;
   centered?: boolean;
 };
 
@@ -43,7 +58,8 @@ export function Text({
   variant = 'body',
   tone = 'text',
   font,
-  scale = 1,
+  scale: fixedScale,
+  maxScale,
   centered,
   style,
   ...rest
@@ -54,7 +70,10 @@ export function Text({
     lineHeight,
     letterSpacing = 0,
     textTransform,
+    maxScale: variantMaxScale = Infinity,
   }: Variant = VARIANTS[variant];
+  const textScale = useTextScale();
+  const scale = fixedScale ?? Math.min(textScale, maxScale ?? variantMaxScale);
   const face: TextStyle = needsSystemFont(children)
     ? {
         lineHeight: Math.max(lineHeight, fontSize * SYSTEM_LINE_HEIGHT) * scale,
@@ -70,6 +89,8 @@ export function Text({
   return (
     <NativeText
       {...rest}
+      // The scale already includes the system's.
+      allowFontScaling={false}
       style={[
         face,
         { color, fontSize: fontSize * scale, maxWidth: '100%' },
