@@ -3,6 +3,7 @@ import { writeDatedQuotes } from '@/lib/db/backup';
 import { transaction } from '@/lib/db/connection';
 import type { Draft } from '@/lib/library/draft';
 import { byOwnRef } from '@/lib/library/quotes';
+import { showMessage } from './overlays';
 import { useOwnQuotes } from './ownQuotes';
 import { save } from './save';
 
@@ -18,5 +19,6 @@ export function importQuotes(drafts: Draft[]): Promise<boolean> {
     const oldestFirst = quotes.map((quote) => ({ ...quote, ...dates })).reverse();
     await transaction((db) => writeDatedQuotes(db, oldestFirst));
     useOwnQuotes.setState(new Map([...byOwnRef(quotes), ...useOwnQuotes.getState()]), true);
+    showMessage('import.done');
   });
 }

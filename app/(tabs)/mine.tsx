@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackupHint } from '@/components/backup/BackupHint';
 import { Screen } from '@/components/layout/Screen';
 import { QuoteList } from '@/components/quotes/QuoteList';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -10,6 +13,8 @@ import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
 import { useOwnQuotes } from '@/store/ownQuotes';
 import { changeSettings, useSettings } from '@/store/settings';
+
+const openImport = (): void => router.navigate('/import');
 
 export default function Mine(): ReactElement {
   const t = useText();
@@ -22,16 +27,25 @@ export default function Mine(): ReactElement {
       inTabs
       title={t('mine.title')}
       action={
-        <IconButton
-          testID="editor-open"
-          icon="plus"
-          label={t('mine.add')}
-          color={onButton}
-          style={{ backgroundColor: button, borderRadius: 22 }}
-          onPress={() => router.navigate('/editor')}
-        />
+        <View style={styles.actions}>
+          <IconButton
+            testID="import-open"
+            icon="import"
+            label={t('import.title')}
+            onPress={openImport}
+          />
+          <IconButton
+            testID="editor-open"
+            icon="plus"
+            label={t('mine.add')}
+            color={onButton}
+            style={{ backgroundColor: button, borderRadius: 22 }}
+            onPress={() => router.navigate('/editor')}
+          />
+        </View>
       }
     >
+      <BackupHint />
       <QuoteList
         keys={[...ownQuotes.keys()]}
         ListHeaderComponent={
@@ -43,8 +57,18 @@ export default function Mine(): ReactElement {
             />
           </Row>
         }
-        ListEmptyComponent={<EmptyState icon="feather" message={t('mine.empty')} />}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <EmptyState icon="feather" message={t('mine.empty')} />
+            <Button kind="plain" label={t('import.title')} onPress={openImport} />
+          </View>
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8 },
+  empty: { flexGrow: 1 },
+});

@@ -8,7 +8,8 @@ const DELIMITERS = ['||', '\t', ';', ',', '|'];
 const SAMPLE = { records: 200, characters: 100_000 };
 
 /** As after the comma in "Slow down, breathe." */
-export const continuesSentence = (cell = ''): boolean => /^ \p{Ll}/u.test(cell) && !topicOfName(cell);
+export const continuesSentence = (cell = ''): boolean =>
+  /^ \p{Ll}/u.test(cell) && !topicOfName(cell);
 
 /** Whether the delimiter parts cells here, and is not punctuation, an indent or a bullet's tab. */
 function hasCells({ raw, cells, broken }: TableRecord, delimiter: string, inCsv: boolean): boolean {

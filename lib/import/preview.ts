@@ -7,13 +7,16 @@ import { topicOfName } from './words';
 /** The screen gets a turn after this many rows, to draw the progress and answer taps. */
 const ROWS_PER_TURN = 500;
 
+/** Enough to recognise a row that is left out, which may be megabytes long. */
+const EXCERPT_LENGTH = 200;
+
 /** Case and spacing do not make a quote another one. */
 function identityOf({ text, author }: Pick<OwnQuote, 'text' | 'author'>): string {
   return `${text}\0${author ?? ''}`.toLowerCase().replace(/\s+/g, ' ');
 }
 
 function checkRow({ line, text, author, topic = '', problem }: SourceRow): Draft | SkippedRow {
-  const row = { line, text: text || author || topic };
+  const row = { line, text: (text || author || topic).slice(0, EXCERPT_LENGTH) };
   if (problem) return { ...row, reason: problem };
   if (`${text}${author}`.includes('\ufffd')) return { ...row, reason: 'badCharacters' };
   const draft = tidyDraft({ text, author, topicId: topicOfName(topic) ?? null });
@@ -26,7 +29,7 @@ function checkRow({ line, text, author, topic = '', problem }: SourceRow): Draft
 export async function previewImport(
   source: ImportSource,
   existing: Iterable<OwnQuote>,
-  onProgress?: (done: number, total: number) => void,
+  onProgress?: (percent: number) => void,
 ): Promise<ImportPreview | ImportRefusal> {
   const reading = readSource(source);
   if ('refused' in reading) return reading;
@@ -42,7 +45,7 @@ export async function previewImport(
   };
   for (const [done, row] of rows.entries()) {
     if (onProgress && done > 0 && done % ROWS_PER_TURN === 0) {
-      onProgress(done, rows.length);
+      onProgress(Math.round((100 * done) / rows.length));
       await new Promise((resolve) => setTimeout(resolve));
     }
     const checked = checkRow(row);

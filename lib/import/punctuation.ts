@@ -18,7 +18,8 @@ const CLOSERS: Record<string, string | undefined> = {
 /** Hyphens count only beside a space or after a sentence, so that "well-being" stays whole. */
 const DASH = /[—―]+|[-–~]{2,}|[-–~](?=\s)|(?<=[\s.!?。！？।"”“»」』])[-–~]/g;
 
-export const endsSentence = (text: string): boolean => /[.!?…。！？।॥"”“»«」』]/.test(text.slice(-1));
+export const endsSentence = (text: string): boolean =>
+  /[.!?…。！？।॥"”“»«」』]/.test(text.slice(-1));
 
 /** Whether one pair of marks holds all of the text, unlike in `"Go," she said, "now."` */
 export function isQuoted(text: string): boolean {

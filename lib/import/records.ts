@@ -18,7 +18,8 @@ function readLine(raw: string, line: number, delimiter: string): TableRecord {
 /** Stops soon after `limit` records. */
 export function readRecords(text: string, delimiter: string, limit: number): TableRecord[] {
   const records: TableRecord[] = [];
-  const keep = (record: TableRecord): unknown => record.cells.some(isFilled) && records.push(record);
+  const keep = (record: TableRecord): unknown =>
+    record.cells.some(isFilled) && records.push(record);
   let [line, start] = [1, 0];
   Papa.parse<string[]>(text, {
     delimiter,

@@ -74,10 +74,10 @@ export function readTable(records: TableRecord[], delimiter: string): Reading {
   for (const { cells } of sound)
     cells.forEach((cell, at) => {
       if (!used.has(at) && !unused.has(at) && isFilled(cell))
-        unused.set(at, labels?.[at]?.trim() || cell.trim());
+        unused.set(at, (labels?.[at]?.trim() || cell.trim()).slice(0, 40));
     });
 
   // The header is the one row that the preview need not account for.
   const rows = records.map(toRow).filter((_, at) => !header || at !== bodyStart - 1);
-  return { rows, unusedColumns: [...unused.values()] };
+  return { rows, unusedColumns: [...unused.values()].slice(0, 50) };
 }
