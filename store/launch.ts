@@ -4,6 +4,7 @@ import { openProblemOf, transaction, type OpenProblem } from '@/lib/db/connectio
 import { readCertainPick } from '@/lib/db/picks';
 import { damagedTables } from '@/lib/db/selectRows';
 import { loadInterfaceFonts } from '@/lib/fonts';
+import type { DailyPicks } from '@/lib/picks/decide';
 import { canDraw, canShow } from '@/lib/picks/pool';
 import type { DayPick } from '@/lib/picks/types';
 import { refresh, refreshState } from '@/lib/refresh';
@@ -18,11 +19,11 @@ import { showSettings } from './settings';
 export const useLaunch = create<'loading' | 'ready' | OpenProblem>(() => 'loading');
 
 /** Lets Today show a stored pick without waiting for the refresh, which reads the whole history. */
-function showStoredPick(pick: DayPick): void {
+function dailyPicksOf(pick: DayPick): DailyPicks | null {
   const quotes = { ownQuotes: useOwnQuotes.getState(), hidden: useHidden.getState() };
-  if (!(pick.status === 'planned' ? canDraw : canShow)(pick.ref, quotes)) return;
+  if (!(pick.status === 'planned' ? canDraw : canShow)(pick.ref, quotes)) return null;
   const picks = new Map([[pick.date, pick.ref]]);
-  refreshState.setState({ daily: { today: pick.date, todayPick: pick, picks, progress: null } });
+  return { today: pick.date, todayPick: pick, picks, progress: null };
 }
 
 /** Fills the stores and opens the gate, by reads alone. The refresh follows the first quote. */
@@ -34,7 +35,7 @@ export async function launch(onShown?: () => void): Promise<void> {
       loadStores(),
       fonts,
     ]);
-    if (pick) showStoredPick(pick);
+    refreshState.setState({ daily: pick ? dailyPicksOf(pick) : null });
   } catch (error) {
     report(error);
     await Promise.all([showSettings({}), fonts]);

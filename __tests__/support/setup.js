@@ -20,6 +20,7 @@ jest.mock('@/node_modules/expo-widgets/build/ExpoWidgets', () => ({
       Object.assign(globalThis.device.iosWidget, { name, layout });
     }
     updateTimeline(entries) {
+      require('./device').step();
       if (globalThis.device.widgetFails) throw new Error('The widget failed');
       globalThis.device.iosWidget.entries = entries;
     }

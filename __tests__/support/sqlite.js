@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js';
-import { device } from './device';
+import { device, step } from './device';
 
 const engine = (globalThis.sqlEngine ??= initSqlJs());
 
@@ -28,6 +28,7 @@ export async function openDatabaseAsync() {
     getFirstAsync: async (sql, params) => query(sql, params)[0] ?? null,
     async runAsync(sql, params) {
       if (device.writesUntilFailure-- <= 0) throw new Error(`database or disk is full: ${params}`);
+      step();
       device.writes += 1;
       query(sql, params);
     },
@@ -35,6 +36,7 @@ export async function openDatabaseAsync() {
       try {
         await execAsync('BEGIN');
         await task();
+        step();
         await execAsync('COMMIT');
       } catch (error) {
         await execAsync('ROLLBACK');

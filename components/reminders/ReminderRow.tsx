@@ -18,7 +18,7 @@ export function ReminderRow({ reminder, blocked, onEdit }: Props): ReactElement 
   return (
     <Panel testID="reminder-row" style={styles.row}>
       <Touchable aria-label={t('reminders.change', { time })} style={styles.time} onPress={onEdit}>
-        <Text variant="strong" scale={1.2} tone={reminder.enabled && !blocked ? 'text' : 'muted'}>
+        <Text variant="heading" tone={reminder.enabled && !blocked ? 'text' : 'muted'}>
           {time}
         </Text>
       </Touchable>

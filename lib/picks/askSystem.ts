@@ -1,12 +1,13 @@
 import { widgetHost } from '@/widgets/host';
 import { wallClockAt, type Moment } from '../clock';
+import { transaction } from '../db/connection';
 import type { LastRefresh } from '../db/planBasis';
-import type { NotificationRecord } from '../db/scheduledNotifications';
-import { deliveredDays } from '../reminders/deliveries';
+import { readNotificationRecords } from '../db/scheduledNotifications';
+import { dayOfOccurrence, findDelivered } from '../reminders/deliveries';
 import { scheduler } from '../reminders/scheduler';
 import { report } from '../report';
 import { withTimeout } from '../withTimeout';
-import type { ShownOutside } from './seen';
+import type { ShownByReminders, ShownByWidget } from './seen';
 
 /** Today waits for the answers at midnight, so not for long. */
 const ANSWER_WITHIN_MS = 2000;
@@ -14,31 +15,32 @@ const ANSWER_WITHIN_MS = 2000;
 const ask = <Answer>(question: Promise<Answer>): Promise<Answer | void> =>
   withTimeout(question, ANSWER_WITHIN_MS).catch(report);
 
-/** Asks the system what the widget and the reminders have shown. Never rejects. */
-export async function askWhatWasShown(
-  moment: Moment,
+export async function askWhatWidgetShowed(
+  { instant, zone, date: today }: Moment,
   last: LastRefresh | undefined,
-  records: NotificationRecord[],
-): Promise<ShownOutside> {
-  const [placed, pending] = await Promise.all([
-    widgetHost.isAvailable && ask(widgetHost.isPlaced()),
-    records.length > 0 ? ask(scheduler.listPending()) : [],
-  ]);
+): Promise<ShownByWidget> {
   const wasPlaced = last?.widgetPlaced ?? false;
-  const widgetPlaced = placed ?? wasPlaced;
-  const reminderDays = deliveredDays(records, pending ?? [], moment);
-  if (widgetHost.runsAppCode) {
-    const widgetThrough = widgetPlaced ? moment.date : null;
-    return { widgetPlaced, widgetOnPastDays: wasPlaced, widgetThrough, reminderDays };
-  }
+  const placed = widgetHost.isAvailable && ((await ask(widgetHost.isPlaced())) ?? wasPlaced);
+  if (widgetHost.runsAppCode)
+    return { placed, onPastDays: wasPlaced, through: placed ? today : null };
+
   // Such a widget comes and goes unannounced, and turns at the midnights of the zone it was fed in.
-  const mayHaveShown = wasPlaced || widgetPlaced;
-  const reached = wallClockAt(moment.instant, last?.zone ?? moment.zone).date;
-  const through = reached > moment.date ? reached : moment.date;
-  return {
-    widgetPlaced,
-    widgetOnPastDays: mayHaveShown,
-    widgetThrough: mayHaveShown ? through : null,
-    reminderDays,
-  };
+  const mayHaveShown = wasPlaced || placed;
+  const reached = wallClockAt(instant, last?.zone ?? zone).date;
+  const through = reached > today ? reached : today;
+  return { placed, onPastDays: mayHaveShown, through: mayHaveShown ? through : null };
+}
+
+export async function askWhatRemindersShowed({ instant }: Moment): Promise<ShownByReminders> {
+  const days: ShownByReminders = new Map();
+  const before = await transaction(readNotificationRecords);
+  if (before.length === 0) return days;
+  const pending = (await ask(scheduler.listPending())) ?? [];
+  // Read again, because one that was cancelled meanwhile is not pending either.
+  const stillThere = new Set((await transaction(readNotificationRecords)).map(({ id }) => id));
+  for (const { id, dueAt } of findDelivered(before, pending, instant)) {
+    const day = stillThere.has(id) && dayOfOccurrence(id);
+    if (day && days.get(day) !== 'seen') days.set(day, dueAt <= instant ? 'seen' : 'presumed');
+  }
+  return days;
 }

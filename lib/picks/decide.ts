@@ -54,18 +54,20 @@ export function decidePicks(
   const poolKey = pool.join();
   const known = withUnsaved(state.picks, unsaved);
   const marked = markShownOutside(known.picks, today, outside, lastLivedDay(state.picks, today));
+  // Days that were presumed seen on it, under a clock set forward, will now not be.
+  const widgetRemoved = outside.widget.onPastDays && !outside.widget.placed;
   const plan = planPicks({
     today,
     picks: marked,
     replaced: [...state.replaced, ...known.replaced],
     pool,
-    poolChanged: state.plannedPool !== undefined && state.plannedPool !== poolKey,
+    replan: (state.plannedPool ?? poolKey) !== poolKey || widgetRemoved,
     canShow: (ref) => canShow(ref, state),
     random,
   });
   // A placed widget is about to show today's quote, even one that has just been drawn.
   const picks = plan.picks.map((pick): DayPick =>
-    outside.widgetPlaced && pick.date === today && pick.status !== 'seen'
+    outside.widget.placed && pick.date === today && pick.status !== 'seen'
       ? { ...pick, status: 'seen' }
       : pick,
   );

@@ -12,7 +12,8 @@ export type PlanInput = {
   /** Seen quotes that no longer have a date of their own. */
   replaced: Showing[];
   pool: QuoteRef[];
-  poolChanged: boolean;
+  /** The days ahead are drawn afresh. */
+  replan: boolean;
   /** False for a quote that was deleted or hidden. */
   canShow: (ref: QuoteRef) => boolean;
   random: () => number;
@@ -27,7 +28,7 @@ export type Plan = {
 
 /** Drops the days that passed unseen, and fills today and the days ahead. See docs/picking.md. */
 export function planPicks(input: PlanInput): Plan {
-  const { today, picks, pool, poolChanged, canShow, random } = input;
+  const { today, picks, pool, replan, canShow, random } = input;
   const dates = Array.from({ length: DAYS_PLANNED_AHEAD + 1 }, (_, day) => shiftDate(today, day));
   const [tomorrow, lastDay] = [dates[1]!, dates.at(-1)!];
   const daysWereSkipped = picks.some(({ date, status }) => date < today && status === 'planned');
@@ -43,7 +44,7 @@ export function planPicks(input: PlanInput): Plan {
     if (status === 'planned') return date === today && !daysWereSkipped;
     // Presumed days just ahead were jumped over by a clock that has since been corrected.
     const jumpedOver = date > today && date <= lastDay && date < (nextSeenDay ?? date);
-    return !(status === 'presumed' && jumpedOver && poolChanged);
+    return !(status === 'presumed' && jumpedOver && replan);
   }
 
   const [standing, beyond, replaced]: [DayPick[], DayPick[], DayPick[]] = [[], [], []];
@@ -53,8 +54,7 @@ export function planPicks(input: PlanInput): Plan {
     else if (isWithdrawn(pick) && pick.status !== 'planned') replaced.push(pick);
     // If the clock is wrong now, the widget or a reminder may really have shown these.
     else if (pick.date > lastDay) beyond.push(pick);
-    else if (pick.date === today || (pick.date > today && !poolChanged))
-      planned.set(pick.date, pick);
+    else if (pick.date === today || (pick.date > today && !replan)) planned.set(pick.date, pick);
   }
   if (pool.length === 0) return { picks: [...standing, ...beyond].sort(byDate), replaced };
 

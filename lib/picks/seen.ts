@@ -4,33 +4,36 @@ import { byDate, type DayPick, type Showing } from './types';
 /** A clock that has lost its setting shows a year before this. No reader's day lies there. */
 const EARLIEST_REAL_DATE = '2020-01-01';
 
-/** What the widget and the reminders have shown since the last refresh. */
-export type ShownOutside = {
-  widgetPlaced: boolean;
-  /** A widget was placed on the days that have passed. */
-  widgetOnPastDays: boolean;
-  /** The last date, from today on, that a widget has shown. It can be tomorrow after a journey. */
-  widgetThrough: LocalDate | null;
-  reminderDays: ReadonlySet<LocalDate>;
+export type ShownByWidget = {
+  placed: boolean;
+  /** Whether one was there on the days that have passed since the last refresh. */
+  onPastDays: boolean;
+  /** The last date, from today on, that it has shown. That can be tomorrow, after a journey. */
+  through: LocalDate | null;
 };
+
+/** The days whose reminder has gone out: "presumed" where the clock says that it is not yet due. */
+export type ShownByReminders = Map<LocalDate, 'seen' | 'presumed'>;
+
+export type ShownOutside = { widget: ShownByWidget; reminders: ShownByReminders };
 
 /** Marks the picks that the widget or a reminder showed. Others are returned as they came. */
 export function markShownOutside(
   picks: DayPick[],
   today: LocalDate,
-  { widgetOnPastDays, widgetThrough, reminderDays }: ShownOutside,
-  lastLivedDay: LocalDate,
+  { widget, reminders }: ShownOutside,
+  lastLived: LocalDate,
 ): DayPick[] {
+  function statusOf({ date, status }: DayPick): DayPick['status'] {
+    if (status === 'seen') return status;
+    if (date >= today)
+      return date <= (widget.through ?? '') ? 'seen' : (reminders.get(date) ?? status);
+    const reallyPassed = date > lastLived && date > EARLIEST_REAL_DATE;
+    return reallyPassed && (widget.onPastDays || reminders.has(date)) ? 'presumed' : status;
+  }
   return picks.map((pick) => {
-    const { date, status } = pick;
-    if (status === 'seen') return pick;
-    if (date >= today) {
-      const shown = reminderDays.has(date) || date <= (widgetThrough ?? '');
-      return shown ? { ...pick, status: 'seen' } : pick;
-    }
-    const reallyPassed = status === 'planned' && date > lastLivedDay && date > EARLIEST_REAL_DATE;
-    const shown = reallyPassed && (widgetOnPastDays || reminderDays.has(date));
-    return shown ? { ...pick, status: 'presumed' } : pick;
+    const status = statusOf(pick);
+    return status === pick.status ? pick : { ...pick, status };
   });
 }
 

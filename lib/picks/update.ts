@@ -1,10 +1,9 @@
 import type { LocalDate, Moment } from '../clock';
 import { transaction } from '../db/connection';
 import { readLastRefresh } from '../db/planBasis';
-import { readNotificationRecords } from '../db/scheduledNotifications';
 import { report } from '../report';
 import type { Settings } from '../settings';
-import { askWhatWasShown } from './askSystem';
+import { askWhatRemindersShowed, askWhatWidgetShowed } from './askSystem';
 import { decidePicks, type DailyPicks } from './decide';
 import { readPickState, writePickChanges } from './storage';
 import type { DayPick } from './types';
@@ -33,11 +32,12 @@ export async function updatePicks(
   show: (daily: DailyPicks, widgetPlaced: boolean) => void,
 ): Promise<StoredPicks> {
   const today = moment.date;
-  const [last, records] = await transaction((db) =>
-    Promise.all([readLastRefresh(db), readNotificationRecords(db)]),
-  );
-  const outside = await askWhatWasShown(moment, last, records);
-  const current = { zone: moment.zone, widgetPlaced: outside.widgetPlaced };
+  const last = await transaction(readLastRefresh);
+  const [widget, reminders] = await Promise.all([
+    askWhatWidgetShowed(moment, last),
+    askWhatRemindersShowed(moment),
+  ]);
+  const current = { zone: moment.zone, widgetPlaced: widget.placed };
   const moved = last?.zone !== current.zone || last.widgetPlaced !== current.widgetPlaced;
   let ifUnsaved: StoredPicks | undefined;
 
@@ -47,11 +47,17 @@ export async function updatePicks(
       const { settings } = state;
       if (!settings.onboardingDone) return { settings, picks: new Map(), written: [] };
 
-      const decision = decidePicks(state, [...unsaved.values()], outside, today, random);
+      const decision = decidePicks(
+        state,
+        [...unsaved.values()],
+        { widget, reminders },
+        today,
+        random,
+      );
       for (const pick of decision.changed)
         if (pick.date === today || pick.status !== 'planned') unsaved.set(pick.date, pick);
       const writing = [...unsaved.values()];
-      show(decision.daily, outside.widgetPlaced);
+      show(decision.daily, widget.placed);
 
       ifUnsaved = { today, settings, picks: decision.picksIfUnsaved, saved: false };
       await writePickChanges(db, decision, moment, moved ? current : null);

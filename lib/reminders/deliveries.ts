@@ -1,4 +1,4 @@
-import type { LocalDate, Moment, WallTime } from '../clock';
+import type { LocalDate, WallTime } from '../clock';
 import type { NotificationRecord } from '../db/scheduledNotifications';
 import type { ScheduledNotification } from './types';
 
@@ -9,48 +9,26 @@ export function occurrenceId(reminderId: string, day: LocalDate, time: WallTime)
   return `${reminderId}/${day}T${time}`;
 }
 
-const dayOfOccurrence = (id: string): LocalDate | undefined => /\/([\d-]+)T[\d:]+$/.exec(id)?.[1];
-
-function notPending(
-  records: NotificationRecord[],
-  pending: ScheduledNotification[],
-): NotificationRecord[] {
-  const pendingIds = new Set(pending.map(({ id }) => id));
-  return records.filter(({ id }) => !pendingIds.has(id));
-}
-
-/** The days whose quote a reminder has shown. */
-export function deliveredDays(
-  records: NotificationRecord[],
-  pending: ScheduledNotification[],
-  { instant, date: today }: Moment,
-): Set<LocalDate> {
-  return new Set(
-    notPending(records, pending).flatMap(({ id, dueAt }) => {
-      const day = dayOfOccurrence(id);
-      return day && (dueAt <= instant || day < today) ? day : [];
-    }),
-  );
-}
+/** Undefined for a notification that shows no quote. */
+export const dayOfOccurrence = (id: string): LocalDate | undefined =>
+  /\/([\d-]+)T[\d:]+$/.exec(id)?.[1];
 
 /**
- * The notifications that have gone out, less the old ones. One that left the pending list before
- * its time did so before the clock was set back, unless the whole list is gone, which is a loss.
+ * The notifications that have gone out. One that left the pending list before its time did so
+ * before a change of clock or zone, unless the whole list is gone, which is a loss.
  */
 export function findDelivered(
   records: NotificationRecord[],
   pending: ScheduledNotification[],
   instant: number,
 ): NotificationRecord[] {
-  return notPending(records, pending)
-    .filter(({ dueAt }) => dueAt > instant - REMEMBER_MS)
+  const pendingIds = new Set(pending.map(({ id }) => id));
+  return records
+    .filter(({ id }) => !pendingIds.has(id))
     .filter(({ delivered, dueAt }) => delivered || dueAt <= instant || pending.length > 0)
     .map((record) => ({ ...record, delivered: true }));
 }
 
-/** Those that must not go out again. Any further ahead went out under a wrong clock. */
-export function recentIds(delivered: NotificationRecord[], instant: number): Set<string> {
-  return new Set(
-    delivered.filter(({ dueAt }) => dueAt < instant + REMEMBER_MS).map(({ id }) => id),
-  );
-}
+/** Near enough that it must not go out again. */
+export const isRecent = ({ dueAt }: NotificationRecord, instant: number): boolean =>
+  Math.abs(instant - dueAt) < REMEMBER_MS;

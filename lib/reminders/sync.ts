@@ -11,7 +11,7 @@ import { isDamaged } from '../db/selectRows';
 import type { DailyQuotes } from '../picks/dailyQuotes';
 import { report } from '../report';
 import { withTimeout } from '../withTimeout';
-import { findDelivered, recentIds } from './deliveries';
+import { findDelivered, isRecent } from './deliveries';
 import { DUE_WITHIN_MS, planNotifications, sameContent, type PlannedNotification } from './plan';
 import { scheduler } from './scheduler';
 import { TEST_NOTIFICATION_ID } from './sendTest';
@@ -58,7 +58,9 @@ async function reconcileNotifications(daily: DailyQuotes): Promise<ReminderStatu
   const pending = listed.filter(({ id }) => id !== TEST_NOTIFICATION_ID);
   const moment = now();
   const rearming = rearm;
-  const delivered = findDelivered(records, pending, moment.instant);
+  const delivered = findDelivered(records, pending, moment.instant).filter((record) =>
+    isRecent(record, moment.instant),
+  );
   const wanted = planNotifications({
     moment,
     reminders: access === 'granted' ? reminders : [],
@@ -67,7 +69,7 @@ async function reconcileNotifications(daily: DailyQuotes): Promise<ReminderStatu
     pending,
     // iOS is never late, but skips a time that a journey east has passed over.
     overdueAreLost: rearming || Platform.OS === 'ios',
-    deliveredIds: recentIds(delivered, moment.instant),
+    deliveredIds: new Set(delivered.map(({ id }) => id)),
     t,
   });
 
@@ -76,7 +78,7 @@ async function reconcileNotifications(daily: DailyQuotes): Promise<ReminderStatu
   let savedKey = keyOf(records);
   async function saveRecords(): Promise<void> {
     const current = [
-      ...delivered.filter(({ id }) => !wantedIds.has(id)),
+      ...delivered,
       ...[...held.values()].map(({ id, date }) => ({ id, dueAt: +date, delivered: false })),
     ];
     // Until the picks are saved, the old records are the only trace of the days that were seen.
