@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { Platform } from 'react-native';
 import { captureReports, draft, seedRandom, startProcess } from '../support/app';
 import { daysAfter, device, HOUR, localDate, wallClock } from '../support/device';
 import { deliverDue } from '../support/notifications';
@@ -47,13 +48,26 @@ async function act(app, action) {
   if (action.write) await app.saveOwnQuote(action.write, draft(action.text));
   if (action.erase) await app.removeOwnQuote(action.erase);
   if (action.hours || action.zone) deliverDue();
+  if (action.hours || action.zone || 'granted' in action) await app.open();
+}
+
+/** One whose time a journey passed over goes out within seconds, and the open app tops up. */
+async function deliverLateOnes(app) {
+  const before = device.delivered.length;
+  device.time += 11_000;
+  deliverDue();
+  if (device.delivered.length > before) await app.open();
 }
 
 /** "date time title body" of all that should be pending, worked out from the spec. */
 function expectedList(app) {
   const { t } = app.useSettings.getState().pack;
   const delivered = new Set(device.delivered.map((notice) => notice.id));
-  const dates = Array.from({ length: 12 }, (_, n) => daysAfter(localDate(), n));
+  const dates = Array.from({ length: 31 }, (_, n) => daysAfter(localDate(), n));
+  const enabledCount = app.useReminders
+    .getState()
+    .reminders.filter(({ enabled }) => enabled).length;
+  const ahead = Platform.OS === 'android' ? 7 : enabledCount === 3 ? 20 : 30;
   const lines = app.useReminders
     .getState()
     .reminders.filter(({ enabled }) => enabled && device.permission.granted)
@@ -63,7 +77,7 @@ function expectedList(app) {
           (date) =>
             `${date} ${time}` > wallClock() && !delivered.has(`${reminderId}/${date}T${time}`),
         )
-        .slice(0, 7)
+        .slice(0, ahead)
         .map(
           (date) =>
             `${date} ${time} ${t('notification.title')} ${app.quoteOn(date).text} — ${app.quoteOn(date).author}`,
@@ -107,11 +121,13 @@ test('after any edits, days, journeys, permission flips and failures, a refresh 
         for (const { action, failAfterCalls } of steps) {
           device.schedulerCallsUntilFailure = failAfterCalls;
           await app.did(act(app, action));
+          await deliverLateOnes(app);
           if (app.reminderStatus().access !== 'failed')
             expect(pendingList()).toEqual(expectedList(app));
         }
         device.schedulerCallsUntilFailure = Infinity;
-        await app.refresh();
+        await app.open();
+        await deliverLateOnes(app);
         expect(pendingList()).toEqual(expectedList(app));
         const quoteIds = device.delivered
           .map((notice) => notice.id)

@@ -21,11 +21,13 @@ const notice = (id, body = 'Body') => ({
   date: new Date('2027-03-05T08:00Z'),
   title: 'Title',
   body,
+  payload: { date: '2027-03-05', quoteRef: `lib:${id}` },
 });
 
 describe.each(Object.entries(SCHEDULERS))('the %s scheduler', (_, harness) => {
   let scheduler;
-  const schedule = ({ id, date, title, body }) => scheduler.schedule(id, date, title, body);
+  const schedule = ({ id, date, title, body, payload }) =>
+    scheduler.schedule(id, date, title, body, payload);
 
   beforeEach(() => {
     startProcess();
@@ -61,7 +63,7 @@ describe.each(Object.entries(SCHEDULERS))('the %s scheduler', (_, harness) => {
     harness.tap('a');
     stop();
     harness.tap('b');
-    expect(listener).toHaveBeenCalledTimes(1);
+    expect(listener.mock.calls).toEqual([[notice('a').payload]]);
   });
 });
 

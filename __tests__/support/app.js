@@ -35,7 +35,8 @@ export function startProcess({ widgets = true } = {}) {
     reminderStatus: () => app.refreshState.getState().reminders,
     todayRef: () => app.daily().todayPick?.ref,
     history: () => require('@/lib/picks/decide').pastDates(app.daily()),
-    message: () => app.useOverlays.getState().message?.key,
+    lastMessage: () => app.useOverlays.getState().message,
+    message: () => app.lastMessage()?.key,
 
     /** What Today shows, or would show on that date. */
     quoteOn: (date = localDate()) =>

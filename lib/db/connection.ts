@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import pLimit from 'p-limit';
 import { now } from '../clock';
 import { MIGRATIONS } from './schema';
+import { damagedTables } from './selectRows';
 
 export type Database = Pick<SQLiteDatabase, 'runAsync' | 'getFirstAsync' | 'getAllAsync'>;
 
@@ -31,17 +32,31 @@ export function openDatabase(): Promise<SQLiteDatabase> {
   return (handle ??= openDatabaseAsync('daily-quotes.db', { useNewConnection: true }));
 }
 
+async function runTransaction<Result>(
+  db: SQLiteDatabase,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const damagedBefore = damagedTables.getState();
+  let result!: Result;
+  try {
+    await db.withTransactionAsync(async () => {
+      result = await work(db);
+    });
+    return result;
+  } catch (error) {
+    // SQLite commits no transaction that has met a damaged page. The next try skips that table.
+    if (damagedTables.getState() === damagedBefore) throw error;
+    return runTransaction(db, work);
+  }
+}
+
 /** Runs `work` alone and in one transaction, opening the database first if need be. */
 export function transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
   return enqueue(async () => {
     const db = await openDatabase();
     if (!migrated) await migrate(db);
     migrated = true;
-    let result!: Result;
-    await db.withTransactionAsync(async () => {
-      result = await work(db);
-    });
-    return result;
+    return runTransaction(db, work);
   });
 }
 

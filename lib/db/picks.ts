@@ -30,18 +30,20 @@ export async function readCertainPick(
   db: Database,
   today: LocalDate,
 ): Promise<DayPick | undefined> {
-  const [pick] = await selectPicks(
+  const picks = selectPicks(
     db,
     `AS pick WHERE date = ?1 AND (
        status != 0
        OR (SELECT status FROM daily_pick WHERE date < ?1 ORDER BY date DESC LIMIT 1) != 0
        OR NOT EXISTS (
          SELECT 1 FROM daily_pick
-         WHERE quote_ref = pick.quote_ref AND date != ?1 AND (date < ?1 OR status != 0)
-         UNION ALL SELECT 1 FROM replaced_pick WHERE quote_ref = pick.quote_ref))`,
+         WHERE quote_ref = pick.quote_ref AND date != ?1 AND (date < ?1 OR status != 0)))`,
     [today],
   );
-  return pick;
+  const [[pick], replaced] = await Promise.all([picks, readReplacedPicks(db)]);
+  const repeatsReplaced =
+    pick?.status === 'planned' && replaced.some(({ ref }) => ref === pick.ref);
+  return repeatsReplaced ? undefined : pick;
 }
 
 export async function deletePicks(db: Database, dates: LocalDate[]): Promise<void> {

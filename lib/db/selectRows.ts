@@ -21,6 +21,7 @@ export async function selectRows<Row>(
   clauses = '',
   params: string[] = [],
 ): Promise<Row[]> {
+  if (isDamaged(table)) return [];
   try {
     const result = await db.getFirstAsync<{ json: string }>(
       `SELECT json_group_array(json_array(${columns})) AS json
@@ -30,10 +31,8 @@ export async function selectRows<Row>(
     return JSON.parse(result?.json ?? '[]') as Row[];
   } catch (error) {
     if (!DAMAGE.test(String(error))) throw error;
-    if (!isDamaged(table)) {
-      report(error);
-      damagedTables.setState(new Set(damagedTables.getState()).add(table), true);
-    }
+    report(error);
+    damagedTables.setState(new Set(damagedTables.getState()).add(table), true);
     return [];
   }
 }

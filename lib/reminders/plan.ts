@@ -3,13 +3,15 @@ import { instantOf, shiftDate, type LocalDate, type Moment, type WallTime } from
 import type { Reminder } from '../db/reminders';
 import type { Quote } from '../library/quotes';
 import { notificationBody } from './body';
-import { occurrenceId } from './deliveries';
+import { dayOfOccurrence, occurrenceId } from './deliveries';
 import type { ScheduledNotification } from './types';
 
 /** iOS keeps 64 pending. This leaves room for the last notice and a test. */
 const MAX_OCCURRENCES = 60;
 /** A pending notification this near its time counts as due: replacing it could lose it. */
 export const DUE_WITHIN_MS = 10_000;
+/** Android delivers an inexact alarm within an hour or so. */
+const STALE_AFTER_MS = 2 * 3_600_000;
 
 export type NotificationPlanInput = {
   moment: Moment;
@@ -44,6 +46,7 @@ export function planNotifications(input: NotificationPlanInput): PlannedNotifica
   const enabled = input.reminders.filter((reminder) => reminder.enabled);
   const perReminder = Math.min(input.daysAhead, Math.floor(MAX_OCCURRENCES / enabled.length));
   const pendingById = new Map(input.pending.map((pending) => [pending.id, pending]));
+  const daysReached = new Set([...deliveredIds].map(dayOfOccurrence));
   const yesterday = shiftDate(moment.date, -1);
   const soon = moment.instant + DUE_WITHIN_MS;
 
@@ -54,6 +57,11 @@ export function planNotifications(input: NotificationPlanInput): PlannedNotifica
     const pending = pendingById.get(wanted.id);
     if (!pending) return instant > moment.instant ? soon : null;
     const due = pending.date.getTime();
+    // Reminders that the system has held back for hours add nothing to one that got through.
+    if (due < moment.instant - STALE_AFTER_MS) {
+      if (daysReached.has(wanted.day)) return null;
+      daysReached.add(wanted.day);
+    }
     const lost = input.overdueAreLost && due < moment.instant - DUE_WITHIN_MS;
     if (due <= soon && !lost && sameContent(pending, wanted)) return due;
     return wanted.day >= moment.date ? soon : null;
