@@ -1,63 +1,37 @@
+import { loadModuleSync } from '@expo/require-utils';
 import type { ExpoConfig } from 'expo/config';
-import type { Widget } from 'react-native-android-widget';
+import systemStrings from './data/system-strings.json';
+import { version } from './package.json';
+import type { SystemStrings, WidgetPluginProps } from './plugins/types';
+
+// Node 20 cannot import TypeScript, so these go through the loader that Expo reads this file with.
+const { LANGUAGES }: typeof import('./constants/languages') = loadModuleSync(
+  require.resolve('./constants/languages.ts'),
+);
+const { WIDGET_SIZES }: typeof import('./widgets/sizes') = loadModuleSync(
+  require.resolve('./widgets/sizes.ts'),
+);
 
 const APP_ID = 'app.dailyquotes';
-const NAME = 'Daily Quotes';
-const WIDGET_DESCRIPTION = 'Today’s quote, new every midnight.';
 const INK = '#0D0D0D';
 
-const WIDGET_FONTS = [
-  './assets/generated/Inter_400Regular.ttf',
-  './assets/generated/Inter_600SemiBold.ttf',
-  ...[
-    'dancing-script/600SemiBold/DancingScript_600SemiBold',
-    'oswald/400Regular/Oswald_400Regular',
-    'playfair-display/400Regular/PlayfairDisplay_400Regular',
-    'playfair-display/400Regular_Italic/PlayfairDisplay_400Regular_Italic',
-    'quicksand/600SemiBold/Quicksand_600SemiBold',
-    'roboto-slab/400Regular/RobotoSlab_400Regular',
-    'space-mono/400Regular/SpaceMono_400Regular',
-  ].map((font) => `./node_modules/@expo-google-fonts/${font}.ttf`),
-];
+const strings = Object.fromEntries(
+  Object.entries(LANGUAGES).map(([language, { locale }]) => [
+    locale,
+    {
+      ...systemStrings[language as keyof typeof LANGUAGES],
+      widgetInvitation: loadModuleSync(require.resolve(`./data/strings/${language}.json`)).widget
+        .invitation,
+    },
+  ]),
+) as SystemStrings;
 
-/** expo-notifications brings these for icon badges, which the app never sets. */
-const BADGE_PERMISSIONS = [
-  'android.permission.READ_APP_BADGE',
-  'com.anddoes.launcher.permission.UPDATE_COUNT',
-  'com.htc.launcher.permission.READ_SETTINGS',
-  'com.htc.launcher.permission.UPDATE_SHORTCUT',
-  'com.huawei.android.launcher.permission.CHANGE_BADGE',
-  'com.huawei.android.launcher.permission.READ_SETTINGS',
-  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
-  'com.majeur.launcher.permission.UPDATE_BADGE',
-  'com.oppo.launcher.permission.READ_SETTINGS',
-  'com.oppo.launcher.permission.WRITE_SETTINGS',
-  'com.sec.android.provider.badge.permission.READ',
-  'com.sec.android.provider.badge.permission.WRITE',
-  'com.sonyericsson.home.permission.BROADCAST_BADGE',
-  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
-  'me.everything.badger.permission.BADGE_COUNT_READ',
-  'me.everything.badger.permission.BADGE_COUNT_WRITE',
-];
-
-const androidWidget = (size: 'Small' | 'Medium', cells: number): Widget => ({
-  name: `DailyQuote${size}`,
-  label: `${NAME} (${size.toLowerCase()})`,
-  description: WIDGET_DESCRIPTION,
-  previewImage: `./assets/images/widget-${size.toLowerCase()}.png`,
-  minWidth: `${cells * 70 - 30}dp`,
-  minHeight: '110dp',
-  targetCellWidth: cells,
-  targetCellHeight: 2,
-  resizeMode: 'horizontal|vertical',
-  // The backstop for the midnight alarm.
-  updatePeriodMillis: 30 * 60_000,
-});
+const widget: WidgetPluginProps = { sizes: WIDGET_SIZES, strings };
 
 const config: ExpoConfig = {
-  name: NAME,
+  name: 'Daily Quotes',
   slug: 'daily-quotes',
-  version: '1.0.0',
+  version,
   scheme: 'dailyquotes',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -65,51 +39,40 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/images/icon.png' },
   ios: {
     bundleIdentifier: APP_ID,
-    // Without this list iOS reports English to the app, and draws its pickers in it.
-    infoPlist: {
-      CFBundleLocalizations: [
-        'en',
-        'vi',
-        'es',
-        'pt-BR',
-        'fr',
-        'de',
-        'id',
-        'hi',
-        'ja',
-        'ko',
-        'zh-Hans',
-      ],
+    privacyManifests: {
+      // 1C8F.1 covers the widget's app group. The others are React Native's own.
+      NSPrivacyAccessedAPITypes: Object.entries({
+        UserDefaults: ['1C8F.1', 'CA92.1'],
+        FileTimestamp: ['C617.1'],
+        SystemBootTime: ['35F9.1'],
+      }).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
     },
   },
   android: {
     package: APP_ID,
+    // From Android 12 this stops cloud backup only, not a direct phone-to-phone transfer.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/mark.png',
       monochromeImage: './assets/images/mark.png',
       backgroundColor: INK,
     },
-    permissions: [
-      'POST_NOTIFICATIONS',
-      'RECEIVE_BOOT_COMPLETED',
-      'SCHEDULE_EXACT_ALARM',
-      'VIBRATE',
-    ],
-    blockedPermissions: [
-      ...BADGE_PERMISSIONS,
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'com.google.android.c2dm.permission.RECEIVE',
-      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-    ],
   },
   plugins: [
     // First, because the first plugin has the last word.
-    './plugins/withoutPush.ts',
-    './plugins/withMidnightReceiver.ts',
+    './plugins/withoutUnusedCapabilities.ts',
+    './plugins/withAndroidPermissions.ts',
     './plugins/withOfflineRelease.ts',
+    './plugins/withReceivers.ts',
+    ['./plugins/withSystemStrings.ts', strings],
+    ['./plugins/withAndroidWidget.ts', widget],
+    ['./plugins/withIosWidget.ts', widget],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // With contrast enforced, Android lays its own scrim over the theme's colour.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-notifications', { icon: './assets/images/notification.png', color: '#B8975A' }],
@@ -120,28 +83,6 @@ const config: ExpoConfig = {
         imageWidth: 200,
         backgroundColor: '#F5F0E8',
         dark: { backgroundColor: INK },
-      },
-    ],
-    [
-      'react-native-android-widget',
-      { fonts: WIDGET_FONTS, widgets: [androidWidget('Small', 2), androidWidget('Medium', 4)] },
-    ],
-    [
-      'expo-widgets',
-      {
-        bundleIdentifier: `${APP_ID}.widget`,
-        groupIdentifier: `group.${APP_ID}`,
-        widgets: [
-          {
-            name: 'DailyQuote',
-            displayName: NAME,
-            description: WIDGET_DESCRIPTION,
-            ios: {
-              supportedFamilies: ['systemSmall', 'systemMedium'],
-              contentMarginsDisabled: true,
-            },
-          },
-        ],
       },
     ],
   ],

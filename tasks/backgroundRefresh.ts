@@ -6,7 +6,7 @@ import { report } from '@/lib/report';
 const TASK_NAME = 'daily-refresh';
 const DAY_IN_MINUTES = 24 * 60;
 
-/** A bonus: the system runs it when it likes, if at all. */
+/** Nothing relies on this task: iOS runs it when it chooses, while the app is suspended. */
 export function registerBackgroundRefresh(): void {
   defineTask(TASK_NAME, async () =>
     (await refresh()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,

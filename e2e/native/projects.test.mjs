@@ -14,7 +14,23 @@ import {
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { after, before, test } from 'node:test';
+import plist from '@expo/plist';
+import { loadModuleSync } from '@expo/require-utils';
 import configPlugins from 'expo/config-plugins.js';
+import { parses } from './parse.mjs';
+
+const { AndroidConfig, IOSConfig, XML } = configPlugins;
+const load = (path) => loadModuleSync(resolve(path));
+const { WIDGET_SIZES } = load('widgets/sizes.ts');
+const LANGUAGES = Object.entries(load('constants/languages.ts').LANGUAGES).map(
+  ([code, { locale }]) => ({
+    code,
+    locale,
+    ...load('data/system-strings.json')[code],
+    invitation: load(`data/strings/${code}.json`).widget.invitation,
+  }),
+);
+const [ENGLISH] = LANGUAGES;
 
 const scratch = mkdtempSync(join(tmpdir(), 'daily-quotes-'));
 const read = (path) => readFileSync(join(scratch, path), 'utf8');
@@ -25,34 +41,65 @@ const npx = (args, cwd) =>
     env: { ...process.env, EXPO_OFFLINE: '1', CI: '1' },
   });
 const namesOf = (nodes) => nodes.map(({ $ }) => $['android:name']);
+const readPlist = (path) => plist.default.parse(read(path));
+const readXml = (path) => XML.parseXMLAsync(read(path));
+const linked = (platform) =>
+  JSON.parse(npx(['expo-modules-autolinking', 'resolve', '--platform', platform, '--json']));
 const MAIN = 'android/app/src/main';
+const APP = 'ios/DailyQuotes';
+const EXTENSION = 'ios/ExpoWidgetsTarget';
+const PREBUILD_INPUTS = [
+  'package.json',
+  'app.config.ts',
+  'assets',
+  'constants',
+  'data',
+  'modules',
+  'plugins',
+  'widgets',
+];
+
+/** The files that Xcode copies into a target's bundle, by their path in the project. */
+function resourcesOf(targetName) {
+  const project = IOSConfig.XcodeUtils.getPbxproj(scratch);
+  return project
+    .pbxResourcesBuildPhaseObj(project.findTargetKey(targetName))
+    .files.map(({ value }) => project.pbxBuildFileSection()[value].fileRef)
+    .map((reference) => project.pbxFileReferenceSection()[reference].path.replaceAll('"', ''));
+}
 
 let manifest;
 
 before(async () => {
-  for (const path of ['package.json', 'app.config.ts', 'assets', 'plugins', 'modules'])
-    cpSync(path, join(scratch, path), { recursive: true });
+  for (const path of PREBUILD_INPUTS) cpSync(path, join(scratch, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'));
   npx(['expo', 'prebuild', '--no-install'], scratch);
-  ({ manifest } = await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(
+  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
     join(scratch, MAIN, 'AndroidManifest.xml'),
   ));
 });
 
 after(() => rmSync(scratch, { recursive: true }));
 
-test('Android: the midnight receiver hears of boot, update, clock and zone', () => {
-  const receiver = manifest.application[0].receiver.find(({ $ }) =>
-    $['android:name'].endsWith('.MidnightReceiver'),
-  );
-  assert.ok(
-    existsSync(
-      `modules/housekeeping/android/src/main/java/${receiver.$['android:name'].replaceAll('.', '/')}.kt`,
-    ),
-  );
-  assert.equal(receiver.$['android:exported'], 'false');
+test('both projects have the version in package.json', () => {
+  const { version } = load('package.json');
+  assert.ok(read('android/app/build.gradle').includes(`versionName "${version}"`));
+  for (const target of [APP, EXTENSION])
+    assert.equal(readPlist(`${target}/Info.plist`).CFBundleShortVersionString, version);
+});
+
+test('Android: our receivers hear of boot, update, clock, zone, the alarm grant and placement', () => {
+  const actionsOf = (name) => {
+    const path = `app/dailyquotes/housekeeping/${name}`;
+    assert.ok(existsSync(`modules/housekeeping/android/src/main/java/${path}.kt`));
+    const receiver = manifest.application[0].receiver.find(
+      ({ $ }) => $['android:name'] === path.replaceAll('/', '.'),
+    );
+    assert.equal(receiver.$['android:exported'], 'false');
+    return namesOf(receiver['intent-filter'][0].action);
+  };
   assert.deepEqual(
-    namesOf(receiver['intent-filter'][0].action).map((name) => name.split('.').pop()),
+    actionsOf('SystemEventReceiver').map((name) => name.split('.').pop()),
     [
       'BOOT_COMPLETED',
       'MY_PACKAGE_REPLACED',
@@ -61,35 +108,95 @@ test('Android: the midnight receiver hears of boot, update, clock and zone', () 
       'SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED',
     ],
   );
+  const provider = read(
+    'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidgetProvider.java',
+  );
+  assert.deepEqual(actionsOf('MidnightReceiver'), [
+    /ACTION_PLACEMENT_CHANGED = "(.+)"/.exec(provider)[1],
+  ]);
 });
 
-test('Android: both widgets are declared, under the names that our code asks for', () => {
-  const asking = [
-    'widgets/host.android.ts',
-    'modules/housekeeping/android/src/main/java/app/dailyquotes/housekeeping/MidnightReceiver.kt',
-  ];
-  for (const [name, cells] of [
-    ['DailyQuoteSmall', 2],
-    ['DailyQuoteMedium', 4],
-  ]) {
-    assert.ok(namesOf(manifest.application[0].receiver).includes(`.widget.${name}`));
-    const xml = read(`${MAIN}/res/xml/widgetprovider_${name.toLowerCase()}.xml`);
-    for (const part of [
-      'updatePeriodMillis="1800000"',
-      `targetCellWidth="${cells}"`,
-      'description="@string/',
-      'previewImage="@drawable/',
-    ]) {
-      assert.ok(xml.includes(part), part);
-    }
-    for (const file of asking)
-      assert.match(readFileSync(file, 'utf8'), new RegExp(`["']${name}["']`));
+test('Android: each size in the table is declared, with its preview and a visible initial layout', async () => {
+  const sizes = Object.entries(WIDGET_SIZES).filter(([, { android }]) => android);
+  const widgets = manifest.application[0].receiver.filter((receiver) => receiver['meta-data']);
+  assert.deepEqual(
+    widgets.map(({ $ }) => [$['android:name'], $['android:label']]),
+    sizes.map(([, { android }]) => [`.widget.${android.name}`, '@string/widget_name']),
+  );
+  for (const [size, { android }] of sizes) {
+    const xml = await readXml(`${MAIN}/res/xml/widgetprovider_${android.name.toLowerCase()}.xml`);
+    const attribute = (name) => xml['appwidget-provider'].$[`android:${name}`];
+    const fileOf = (name) => `${MAIN}/res/${attribute(name).slice(1)}`;
+    assert.deepEqual(
+      ['targetCellWidth', 'targetCellHeight', 'updatePeriodMillis', 'description'].map(attribute),
+      [`${android.columns}`, `${android.rows}`, '1800000', '@string/widget_description'],
+    );
+    assert.ok(read(`${fileOf('previewImage')}.png`) === read(`assets/images/widget-${size}.png`));
+    const { $: initial } = (await readXml(`${fileOf('initialLayout')}.xml`)).TextView;
+    assert.equal(initial['android:id'], '@android:id/background');
+    assert.equal(initial['android:text'], '@string/widget_invitation');
+    assert.match(initial['android:background'], /^#\w{6}$/);
   }
-  assert.equal(readdirSync(join(scratch, MAIN, 'assets/fonts')).length, 9);
 });
 
-test('Android: no backup, no network in a release, and only the permissions in use', () => {
-  assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+test('Android: the widget has the font of every card style', () => {
+  assert.deepEqual(
+    readdirSync(join(scratch, MAIN, 'assets/fonts')).sort(),
+    Object.keys(load('constants/typography.ts').TYPEFACES)
+      .map((name) => `${name}.ttf`)
+      .sort(),
+  );
+});
+
+test('Android: the picker and the initial layout speak all 11 languages', async () => {
+  assert.equal(new Set(LANGUAGES.map(({ widgetDescription }) => widgetDescription)).size, 11);
+  for (const { code, widgetName, widgetDescription, invitation } of LANGUAGES) {
+    const folder = { en: 'values', id: 'values-in' }[code] ?? `values-${code}`;
+    const { resources } = await readXml(`${MAIN}/res/${folder}/widget_strings.xml`);
+    assert.deepEqual(Object.fromEntries(resources.string.map(({ $, _ }) => [$.name, _])), {
+      widget_name: widgetName,
+      widget_description: widgetDescription,
+      widget_invitation: invitation,
+    });
+  }
+});
+
+test('Android: no system scrim hides the theme behind the navigation bar', () => {
+  assert.match(
+    read(`${MAIN}/res/values/styles.xml`),
+    /"android:enforceNavigationBarContrast"[^>]*>false</,
+  );
+});
+
+test('Android: cloud backup is off, and no rule stops a phone-to-phone transfer', () => {
+  const { $ } = manifest.application[0];
+  assert.equal($['android:allowBackup'], 'false');
+  assert.equal($['android:dataExtractionRules'], undefined);
+});
+
+test('iOS alone links the background task and expo-widgets, and Android compiles our patches', () => {
+  const [android, apple] = [linked('android'), linked('apple')];
+  const links = ({ modules }, name) => modules.some(({ packageName }) => packageName === name);
+  for (const name of [
+    'expo-background-task',
+    'expo-task-manager',
+    'unimodules-app-loader',
+    'expo-widgets',
+  ])
+    assert.equal(links(android, name), false, name);
+  for (const name of ['expo-background-task', 'expo-task-manager', 'expo-widgets', 'housekeeping'])
+    assert.ok(links(apple, name), name);
+  assert.ok(links(android, 'housekeeping'));
+
+  const patched = readdirSync('patches').map((file) => file.split('+')[0]);
+  const prebuilt = android.modules.filter(({ packageName }) => patched.includes(packageName));
+  assert.deepEqual(
+    android.configuration.buildFromSource,
+    prebuilt.flatMap(({ projects }) => projects.map(({ name }) => name)),
+  );
+});
+
+test('Android: no network in a release, and only the permissions in use', () => {
   const asked = namesOf(
     manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove'),
   );
@@ -108,36 +215,99 @@ test('Android: no backup, no network in a release, and only the permissions in u
   assert.match(read(`${MAIN}/AndroidManifest.xml`), /android:scheme="dailyquotes"/);
 });
 
-test('iOS: the extension target shares an app group with the app, and neither has push', () => {
-  assert.match(
-    read('ios/DailyQuotes.xcodeproj/project.pbxproj'),
-    /com\.apple\.product-type\.app-extension/,
-  );
-  assert.match(
-    read('ios/ExpoWidgetsTarget/DailyQuote.swift'),
-    /\.supportedFamilies\(\[\.systemSmall, \.systemMedium\]\)/,
-  );
-  for (const target of ['DailyQuotes', 'ExpoWidgetsTarget']) {
-    const entitlements = read(`ios/${target}/${target}.entitlements`);
-    assert.match(entitlements, /<string>group\.app\.dailyquotes<\/string>/);
-    assert.doesNotMatch(entitlements, /aps-environment/);
-  }
-  const info = read('ios/DailyQuotes/Info.plist');
-  assert.match(info, /ExpoWidgetsAppGroupIdentifier/);
-  assert.match(info, /BGTaskSchedulerPermittedIdentifiers/);
-  assert.doesNotMatch(info, /UsageDescription|remote-notification/);
+test('iOS: the app starts from a scene', () => {
+  const { UISceneConfigurations } = readPlist(`${APP}/Info.plist`).UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  const delegate = read(`${APP}/AppDelegate.swift`);
+  assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /startReactNative/);
+  assert.match(delegate, /RCTLinkingManager\.application\(app, open: url/);
 });
 
-for (const [platform, linkAs] of [
-  ['android', 'android'],
-  ['ios', 'apple'],
-]) {
-  test(`${platform}: our native module is linked, and the bundle exports under 8 MB with no stand-in`, (t) => {
-    assert.match(
-      npx(['expo-modules-autolinking', 'resolve', '--platform', linkAs, '--json']),
-      /HousekeepingModule/,
-    );
+test('iOS: "Save Image" is the one usage description, in all 11 languages', () => {
+  const KEY = 'NSPhotoLibraryAddUsageDescription';
+  const info = readPlist(`${APP}/Info.plist`);
+  assert.deepEqual(
+    Object.keys(info).filter((key) => key.endsWith('UsageDescription')),
+    [KEY],
+  );
+  assert.equal(info[KEY], ENGLISH.saveImage);
+  assert.deepEqual(
+    info.CFBundleLocalizations,
+    LANGUAGES.map(({ locale }) => locale),
+  );
+  const resources = resourcesOf('DailyQuotes');
+  for (const { locale, saveImage } of LANGUAGES) {
+    const file = `${locale}.lproj/InfoPlist.strings`;
+    assert.match(saveImage, /^[^"\\]+$/);
+    assert.equal(read(`${APP}/Supporting/${file}`), `${KEY} = "${saveImage}";`);
+    assert.ok(resources.includes(file), file);
+  }
+});
 
+test('iOS: the app and the extension share an app group, and each gives its privacy reason', () => {
+  for (const [target, resource] of [
+    ['DailyQuotes', 'DailyQuotes/PrivacyInfo.xcprivacy'],
+    ['ExpoWidgetsTarget', 'PrivacyInfo.xcprivacy'],
+  ]) {
+    assert.deepEqual(
+      { ...readPlist(`ios/${target}/${target}.entitlements`) },
+      {
+        'com.apple.security.application-groups': ['group.app.dailyquotes'],
+      },
+    );
+    const userDefaults = readPlist(
+      `ios/${target}/PrivacyInfo.xcprivacy`,
+    ).NSPrivacyAccessedAPITypes.find(
+      ({ NSPrivacyAccessedAPIType: type }) => type === 'NSPrivacyAccessedAPICategoryUserDefaults',
+    );
+    assert.ok(userDefaults.NSPrivacyAccessedAPITypeReasons.includes('1C8F.1'));
+    assert.ok(resourcesOf(target).includes(resource), target);
+  }
+});
+
+test('iOS: one background mode, and no Live Activities', () => {
+  const info = readPlist(`${APP}/Info.plist`);
+  assert.deepEqual(info.UIBackgroundModes, ['processing']);
+  assert.equal(info.BGTaskSchedulerPermittedIdentifiers.length, 1);
+  for (const file of [`${APP}/Info.plist`, `${EXTENSION}/index.swift`])
+    assert.doesNotMatch(read(file), /LiveActivit/);
+});
+
+test('iOS: the widget has each size in the table, and the invitation until a layout is stored', () => {
+  const [, name] = /createWidget\('(\w+)'/.exec(read('widgets/ios/widget.ts'));
+  const widget = read(`${EXTENSION}/${name}.swift`);
+  const families = Object.values(WIDGET_SIZES).map(({ iosFamily }) => `.${iosFamily}`);
+  assert.ok(widget.includes(`.supportedFamilies([${families.join(', ')}])`));
+
+  const library = (file) => read(`node_modules/expo-widgets/ios/${file}.swift`);
+  const [key] = /"__expo_widgets_\\\(name\)_layout"/.exec(library('WidgetObject'));
+  assert.ok(widget.includes(`getString(forKey: ${key.replace('\\(name)', name)}) == nil`));
+  assert.match(library('WidgetsStorage'), /public static func getString\(forKey/);
+  assert.match(widget, /== nil \{\s+InvitationView\([^]+struct InvitationView/);
+  for (const source of [widget, read(`${EXTENSION}/index.swift`)])
+    assert.ok(parses(source, 'swift'));
+});
+
+test('iOS: the gallery and the invitation speak all 11 languages', () => {
+  assert.ok(resourcesOf('ExpoWidgetsTarget').includes('Localizable.xcstrings'));
+  const { strings } = JSON.parse(read(`${EXTENSION}/Localizable.xcstrings`));
+  const literals = [
+    ...read(`${EXTENSION}/DailyQuote.swift`).matchAll(
+      /(?:\(text: |DisplayName\(|description\()"(.+)"/g,
+    ),
+  ];
+  for (const { locale, invitation, widgetName, widgetDescription } of LANGUAGES) {
+    assert.deepEqual(
+      literals.map(([, key]) => strings[key].localizations[locale].stringUnit.value),
+      [invitation, widgetName, widgetDescription],
+    );
+  }
+});
+
+for (const platform of ['android', 'ios']) {
+  test(`${platform}: the bundle exports under 8 MB, with no stand-in and no unlinked module`, (t) => {
     const output = join(scratch, `export-${platform}`);
     // Hermes's compiler ships for x64 only.
     npx([
@@ -161,5 +331,7 @@ for (const [platform, linkAs] of [
     );
     assert.ok(bundle.includes('daily-quotes.db'));
     assert.ok(!/standIn|Stand-in/.test(bundle));
+    for (const name of ['ExpoBackgroundTask', 'ExpoTaskManager', 'ExpoWidgets'])
+      assert.equal(bundle.includes(name), platform === 'ios', name);
   });
 }

@@ -1,0 +1,3 @@
+import { registerBackgroundRefresh } from './backgroundRefresh';
+
+registerBackgroundRefresh();
