@@ -8,7 +8,7 @@ type Parts = typeof import('./deferredParts');
 // Not React.lazy, which holds a part back for 300 ms even when it has already loaded.
 const useLoaded = create<{ parts?: Parts }>(() => ({}));
 
-/** Once the first screen is up, so that the rest opens at once, and offline in a browser. */
+/** They load just after the first screen, so that a sheet or toast opens without a wait. */
 const PRELOAD_AFTER_MS = 150;
 
 function loadDeferredParts(): void {
@@ -18,7 +18,7 @@ function loadDeferredParts(): void {
   );
 }
 
-/** Undefined until they have loaded, which `needed` brings forward. */
+/** Undefined until loaded. With `needed`, loading starts at once. */
 export function useDeferredParts(needed: boolean): Parts | undefined {
   const { parts } = useLoaded();
   useEffect(() => {

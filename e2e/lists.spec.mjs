@@ -92,6 +92,56 @@ test('the editor refuses what is out of bounds without cutting it, and a double 
   await expect(reader.rows).toHaveText([`${text}Me`]);
 });
 
+test('Editor: a counter shows near the limit, blank text is refused, and a list points to Import', async ({
+  page,
+  reader,
+}) => {
+  await reader.openWith('', '/editor');
+  const text = reader.id('editor-text');
+  await text.fill('\u3164'.repeat(3));
+  await reader.id('editor-save').click();
+  await expect(reader.toast).toHaveText('Write at least 3 characters.');
+  await text.fill(`abc${'\u0301'.repeat(99)}`);
+  await expect(reader.toast).toContainText('too many accents');
+  await expect(page.getByText('/ 500')).toHaveCount(0);
+  await text.fill('x'.repeat(450));
+  await expect(page.getByText('450 / 500')).toBeVisible();
+  await expect(text).toHaveCSS('font-family', /Inter/);
+  await text.fill('A line worth keeping — Gran\n'.repeat(40));
+  await page.getByRole('button', { name: 'Open Import' }).click();
+  await reader.button('Discard').click();
+  await expect(page).toHaveURL('/import');
+});
+
+test('two taps keep just one topic, and one brings all back', async ({ page, reader }) => {
+  const chosen = page
+    .getByRole('group', { name: 'Topics' })
+    .getByRole('checkbox', { checked: true });
+  await reader.openWith('', '/topics');
+  await page.getByRole('checkbox', { name: 'Just one' }).click();
+  await reader.id('topic-hope').click();
+  await expect(page.getByText('1 topic', { exact: true })).toBeVisible();
+  await page.reload();
+  await expect(chosen).toHaveText([/Hope/]);
+  await page.getByRole('checkbox', { name: 'All', exact: true }).click();
+  await expect(chosen).toHaveCount(18);
+});
+
+test('a second tap on a tab scrolls its list to the top', async ({ page, reader }) => {
+  await reader.openWith('', '/browse');
+  for (const [tab, top] of [
+    ['browse', reader.rows.first()],
+    ['settings', page.getByRole('button', { name: 'Language' })],
+  ]) {
+    await reader.tab(tab);
+    await top.hover();
+    await page.mouse.wheel(0, 500);
+    await expect(top).not.toBeInViewport();
+    await reader.tab(tab);
+    await expect(top).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('unsaved changes are confirmed on Cancel and on the browser’s back button', async ({
   page,
   reader,

@@ -57,12 +57,27 @@ async function openShare(page, reader, browserChanges) {
   await reader.button('Share image').click();
 }
 
-test('when the image fails, the toast offers the text', async ({ page, reader }) => {
+test('when the image fails, a toast says so and the text can be shared', async ({
+  page,
+  reader,
+}) => {
   await openShare(page, reader, () => {
     HTMLCanvasElement.prototype.getContext = () => null;
     navigator.share = async (shared) => (globalThis.shared = shared);
   });
   await expect(reader.toast).toContainText("Couldn't create the image");
+  await reader.button('Share as text').click();
+  await expect.poll(() => page.evaluate(() => globalThis.shared)).toEqual({ text: 'A line — Me' });
+});
+
+test('Copy text and Share as text both carry the author', async ({ page, context, reader }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => (navigator.share = async (data) => (globalThis.shared = data)));
+  await reader.openWith(ownQuoteSql('A line'), '/quote/user:mine');
+  await reader.button('Share').click();
+  await reader.button('Copy text').click();
+  await expect(reader.toast).toHaveText('Quote copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('A line — Me');
   await reader.button('Share as text').click();
   await expect.poll(() => page.evaluate(() => globalThis.shared)).toEqual({ text: 'A line — Me' });
 });
@@ -93,8 +108,10 @@ test('Sheets: each button of Share is its own stop for a screen reader and a key
     - radiogroup "Share":
       - radio "Story" [checked]
       - radio "Square"
-    - button "Share image"`);
-  await expect(reader.button('Share image')).toBeInViewport({ ratio: 1 });
+    - button "Share image"
+    - button "Copy text"
+    - button "Share as text"`);
+  await expect(reader.button('Share as text')).toBeInViewport({ ratio: 1 });
   const stops = new Set();
   for (let press = 0; press < 12; press++) {
     await page.keyboard.press('Tab');
@@ -107,7 +124,9 @@ test('Sheets: each button of Share is its own stop for a screen reader and a key
       ),
     );
   }
-  expect([...stops]).toEqual(expect.arrayContaining(['Close', 'Story', 'Square', 'Share image']));
+  expect([...stops]).toEqual(
+    expect.arrayContaining(['Close', 'Story', 'Square', 'Share image', 'Copy text']),
+  );
   expect(stops).not.toContain(null);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -168,4 +187,26 @@ test('the carousel sets the card’s style, and the toggle the widget’s apart 
   await expect(forWidget).not.toBeChecked();
   await reader.button('Previous style').click();
   await expect(forWidget).toBeChecked();
+});
+
+test('Taps: "Use this style" 200 ms after a swipe saves the one in view', async ({
+  page,
+  reader,
+}) => {
+  await reader.onboard();
+  await openStylePicker(reader);
+  await reader.button('Use this style').hover();
+  const { y } = await reader.button('Next style').boundingBox();
+  await reader.button('Use this style').evaluate((apply) => {
+    addEventListener('pointerup', () => setTimeout(() => apply.click(), 200), { capture: true });
+  });
+  await page.mouse.move(330, y - 120);
+  await page.mouse.down();
+  await page.mouse.move(90, y - 120, { steps: 12 });
+  await page.waitForTimeout(150);
+  await page.mouse.move(88, y - 120);
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await openStylePicker(reader);
+  await expect(page.getByText('2 / 12')).toBeVisible();
 });

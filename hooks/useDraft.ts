@@ -1,12 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { findFaults, tidyDraft, type Draft, type DraftFaults } from '@/lib/library/draft';
+import {
+  countCharacters,
+  findFaults,
+  looksLikeList,
+  tidyDraft,
+  type Draft,
+  type DraftFaults,
+} from '@/lib/library/draft';
 import type { OwnQuote } from '@/lib/library/quotes';
 import { saveOwnQuote } from '@/store/ownQuotes';
 
 type DraftState = {
   draft: Draft;
   faults: DraftFaults;
+  lengths: { text?: number; author?: number };
+  isList: boolean;
   unsaved: boolean;
   saved: boolean;
   edit: (change: Partial<Draft>) => void;
@@ -24,16 +33,19 @@ export function useDraft(existing: OwnQuote | undefined): DraftState {
   const [stage, setStage] = useState<'writing' | 'refused' | 'saved'>('writing');
   const tidied = tidyDraft(draft);
   const faults = findFaults(tidied);
+  const stored = tidyDraft(initial);
   const changed =
-    tidied.text !== initial.text ||
-    tidied.author !== initial.author ||
-    tidied.topicId !== initial.topicId;
+    tidied.text !== stored.text ||
+    tidied.author !== stored.author ||
+    tidied.topicId !== stored.topicId;
   // Too few characters is no fault until the reader tries to save.
   const stillWriting = stage === 'writing' && faults.text?.key === 'editor.tooShort';
 
   return {
     draft,
     faults: stillWriting ? { author: faults.author } : faults,
+    lengths: { text: countCharacters(tidied, 'text'), author: countCharacters(tidied, 'author') },
+    isList: looksLikeList(tidied, faults),
     unsaved: changed && stage !== 'saved',
     saved: stage === 'saved',
     edit: (change) => setDraft((before) => ({ ...before, ...change })),

@@ -8,7 +8,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 test.each([2, 2.75, 3])(
-  'Share: at density %s the images are exactly 1080×1920 and 1080×1080, and only one is kept',
+  'Share: at density %s the images are exactly 1080×1920 and 1080×1080, each at a new address, and only one is kept',
   async (density) => {
     jest.spyOn(PixelRatio, 'get').mockReturnValue(density);
     const ios = Platform.OS === 'ios';
@@ -21,16 +21,21 @@ test.each([2, 2.75, 3])(
       );
       return ios ? path : `file://${path}`;
     });
+    const addresses = new Set();
     for (const [shape, size] of [
       ['story', '1080×1920'],
       ['square', '1080×1080'],
     ]) {
       await shareImage({}, shape);
-      expect([...device.files]).toEqual([['file:///cache/daily-quote.png', size]]);
-      expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/daily-quote.png', {
+      const [address] = shareAsync.mock.lastCall;
+      addresses.add(address);
+      expect(address).toMatch(/^file:\/\/\/cache\/.*\.png$/);
+      expect([...device.files]).toEqual([[address, size]]);
+      expect(shareAsync).toHaveBeenLastCalledWith(address, {
         mimeType: 'image/png',
         UTI: 'public.png',
       });
     }
+    expect(addresses.size).toBe(2);
   },
 );

@@ -1,11 +1,32 @@
 import { device } from './device';
 
-/** expo-file-system's File, kept in memory. */
+/** expo-file-system's File and Directory, kept in memory. */
 export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
+
+const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = join(parts);
+  }
+  get contents() {
+    return [...device.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+  }
+  get exists() {
+    return this.contents.length > 0;
+  }
+  create() {
+    if (this.exists) throw new Error('Already exists');
+  }
+  delete() {
+    if (!this.exists) throw new Error('Does not exist');
+    for (const uri of this.contents) device.files.delete(uri);
+  }
+}
 
 export class File {
   constructor(...parts) {
-    this.uri = parts.join('/');
+    this.uri = join(parts);
   }
   get exists() {
     return device.files.has(this.uri);

@@ -1,17 +1,19 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen, ScrollBody } from './Screen';
+import { Screen } from './Screen';
 
 type Props = Omit<ComponentProps<typeof EmptyState>, 'icon'>;
 
+/** It can show in place of the navigator, so it uses nothing that needs one. */
 export function ProblemScreen(props: Props): ReactElement {
   const t = useText();
   return (
     <Screen title={t('appName')}>
-      <ScrollBody>
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
         <EmptyState icon="alert-circle-outline" {...props} />
-      </ScrollBody>
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN } from '@/constants/layout';
@@ -44,7 +44,12 @@ export function Screen({ title, inTabs, back, action, children }: Props): ReactE
                 onPress={goBack}
               />
             )}
-            <Text role="heading" variant={back ? 'heading' : 'title'} style={styles.fill}>
+            <Text
+              role="heading"
+              variant={back ? 'heading' : 'title'}
+              maxScale={back && action ? 1 : undefined}
+              style={styles.fill}
+            >
               {title}
             </Text>
             {action}
@@ -56,10 +61,23 @@ export function Screen({ title, inTabs, back, action, children }: Props): ReactE
   );
 }
 
-/** A screen's body, with its gutters. */
-export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
+type BodyProps = {
+  /** It holds no control, so it takes the keyboard's focus itself in order to scroll. */
+  textOnly?: boolean;
+  children: ReactNode;
+};
+
+/** A screen's body, with its gutters. A second tap on its tab scrolls it to the top. */
+export function ScrollBody({ textOnly, children }: BodyProps): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  useScrollToTop(scroll);
   return (
-    <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={scroll}
+      tabIndex={textOnly ? 0 : undefined}
+      contentContainerStyle={styles.body}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </ScrollView>
   );

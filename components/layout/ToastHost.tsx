@@ -1,75 +1,111 @@
-import { toast, Toasts, ToastPosition } from '@backpackapp-io/react-native-toast';
+import { toast, useToaster } from '@backpackapp-io/react-native-toast';
+import { usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
-import { clearMessage, useOverlays, type Message } from '@/store/overlays';
-import { Touchable } from '../ui/Touchable';
+import { dismissMessage, useOverlays, type Message } from '@/store/overlays';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-const SHOWN_FOR_MS = 5000;
-/** Clears the tab bar and the main button. */
-const LIFT = { bottom: 64 };
+const DURATION_MS = 5000;
+/** Time enough to find the toast's button by swiping. */
+const SCREEN_READER_DURATION_MS = 30_000;
 
-function ToastBody({
-  message: { key, action },
-  width,
-}: {
-  message: Message;
-  width?: number;
-}): ReactElement {
+/** Distances from the safe area's edge that leave the controls there uncovered. */
+const CLEARANCE = { header: 92, tabBarOrButton: 96, cardActionsAndBanner: 208 };
+
+async function durationOf({ action }: Message): Promise<number> {
+  // A browser cannot tell, and always answers yes.
+  const screenReader = Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled());
+  return action && screenReader ? SCREEN_READER_DURATION_MS : DURATION_MS;
+}
+
+function usePlacement(inSheet: boolean): { top: number } | { bottom: number } {
+  const insets = useSafeAreaInsets();
+  const path = usePathname();
+  if (inSheet || Keyboard.isVisible()) return { top: insets.top + CLEARANCE.header };
+  const showsCard = path === '/' || path.startsWith('/quote/');
+  return {
+    bottom: insets.bottom + CLEARANCE[showsCard ? 'cardActionsAndBanner' : 'tabBarOrButton'],
+  };
+}
+
+/** The library times and announces it. Its own view would hide the button from VoiceOver. */
+function Toast({ message, inSheet }: { message: Message; inSheet: boolean }): ReactElement {
   const t = useText();
+  const { toasts, handlers } = useToaster();
+  const { id, key, action, count } = message;
+  const text = count > 1 ? `${t(key)} (${count})` : t(key);
+  const spoken = action ? `${text}. ${t(action.key)}` : text;
+  const expired = toasts.some((shown) => shown.id === id && !shown.visible);
+
+  useEffect(() => {
+    const shown = durationOf(message).then((duration) =>
+      toast(spoken, { id: message.id, duration, accessabilityMessage: spoken }),
+    );
+    return () => void shown.then(toast.remove);
+  }, [message, spoken]);
+
+  useEffect(() => {
+    if (expired) dismissMessage(message);
+  }, [expired, message]);
+
   return (
-    <View role="alert" style={[styles.toast, { width, backgroundColor: usePalette().text }]}>
-      <Text tone="background" style={styles.words}>
-        {t(key)}
-      </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            clearMessage();
-            action.run();
-          }}
-        >
-          <Text variant="strong" tone="background" style={styles.underlined}>
-            {t(action.key)}
-          </Text>
-        </Touchable>
-      )}
+    <View style={[styles.strip, usePlacement(inSheet)]}>
+      <Pressable
+        role="alert"
+        accessible={false}
+        tabIndex={-1}
+        testID="toast-pressable"
+        style={[styles.toast, { backgroundColor: usePalette().text }]}
+        onPressIn={handlers.startPause}
+        onPressOut={handlers.endPause}
+      >
+        <Text tone="background" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              dismissMessage(message);
+              action.run();
+            }}
+          >
+            <Text variant="strong" tone="background" style={styles.underlined}>
+              {t(action.key)}
+            </Text>
+          </Touchable>
+        )}
+      </Pressable>
     </View>
   );
 }
 
-export function ToastHost(): ReactElement {
-  const t = useText();
+export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
   const message = useOverlays((overlays) => overlays.message);
-
-  useEffect(() => {
-    if (!message) return;
-    const id = toast(t(message.key), {
-      duration: SHOWN_FOR_MS,
-      position: ToastPosition.BOTTOM,
-      customToast: ({ width }) => <ToastBody message={message} width={width} />,
-      onHide: () => useOverlays.getState().message === message && clearMessage(),
-    });
-    return () => toast.remove(id);
-  }, [message, t]);
-
-  return <Toasts preventScreenReaderFromHiding extraInsets={LIFT} />;
+  return message && <Toast message={message} inSheet={inSheet} />;
 }
 
 const styles = StyleSheet.create({
+  strip: { position: 'absolute', left: 16, right: 16, pointerEvents: 'box-none' },
   toast: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    alignContent: 'center',
+    columnGap: 12,
     minHeight: 52,
     paddingHorizontal: 16,
     paddingVertical: 4,
     borderRadius: 14,
   },
-  words: { flex: 1 },
-  action: { maxWidth: '45%' },
+  text: { flexShrink: 1, paddingVertical: 8 },
+  action: { marginLeft: 'auto' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -64,6 +64,7 @@ export function StepFrame({
       <Button
         testID="onboarding-next"
         label={t(step === total ? 'onboarding.finish' : 'onboarding.next')}
+        maxScale={1.45}
         style={styles.next}
         onPress={onNext}
       />

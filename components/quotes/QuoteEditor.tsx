@@ -4,21 +4,23 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useDraft } from '@/hooks/useDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useText } from '@/hooks/useText';
+import { DRAFT_LIMITS } from '@/lib/library/draft';
 import type { OwnQuote } from '@/lib/library/quotes';
 import { Screen, ScrollBody } from '../layout/Screen';
 import { TopicOffNote } from '../steering/TopicOffNote';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { DraftField } from './DraftField';
 import { TopicChips } from './TopicChips';
 
 export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement {
   const t = useText();
-  const { draft, faults, unsaved, saved, edit, save } = useDraft(existing);
+  const { draft, faults, lengths, isList, unsaved, saved, edit, save } = useDraft(existing);
   const guard = useLeaveGuard(unsaved);
 
-  // Only once the guard above has seen that nothing is unsaved.
+  // Leaves in an effect, so that the guard has already seen that nothing is unsaved.
   useEffect(() => {
     if (saved) router.dismissTo('/mine');
   }, [saved]);
@@ -32,6 +34,7 @@ export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement
           <Button
             testID="editor-save"
             label={t('common.save')}
+            maxScale={1.15}
             style={styles.save}
             onPress={() => void save()}
           />
@@ -45,14 +48,26 @@ export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement
             label={t('editor.text')}
             value={draft.text}
             fault={faults.text}
+            length={lengths.text}
+            limit={DRAFT_LIMITS.text.max}
             onChangeText={(text) => edit({ text })}
           />
+          {isList && !existing && (
+            <Row
+              icon="import"
+              label={t('editor.openImport')}
+              detail={t('editor.listHint')}
+              onPress={() => router.replace('/import')}
+            />
+          )}
           <DraftField
             autoCapitalize="words"
             label={t('editor.author')}
             placeholder={t('quote.me')}
             value={draft.author}
             fault={faults.author}
+            length={lengths.author}
+            limit={DRAFT_LIMITS.author.max}
             onChangeText={(author) => edit({ author })}
           />
           <Text variant="small" tone="muted">
@@ -80,5 +95,5 @@ export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  save: { minHeight: 44, paddingHorizontal: 18 },
+  save: { minHeight: 44, paddingHorizontal: 16 },
 });

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { QuoteRow } from './QuoteRow';
 
@@ -12,8 +13,11 @@ const keyOf = (key: string): string => key;
 const plainRow = ({ item }: { item: string }): ReactElement => <QuoteRow quoteRef={item} />;
 
 export function QuoteList({ keys, renderItem = plainRow, ...rest }: Props): ReactElement {
+  const list = useRef<FlatList<string>>(null);
+  useScrollToTop(list);
   return (
     <FlatList
+      ref={list}
       data={keys}
       keyExtractor={keyOf}
       renderItem={renderItem}

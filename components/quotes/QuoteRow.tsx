@@ -35,7 +35,7 @@ export function QuoteRow({
 
   return (
     <View style={[usePanelStyle(), styles.row]}>
-      <Touchable testID="quote-row" style={styles.words} onPress={open}>
+      <Touchable testID="quote-row" style={styles.text} onPress={open}>
         {heading ? (
           <Text variant="small" tone="gold">
             {heading}
@@ -62,5 +62,5 @@ export function QuoteRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { flex: 1, gap: 8, padding: 20 },
+  text: { flex: 1, gap: 8, padding: 20 },
 });

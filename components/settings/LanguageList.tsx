@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LANGUAGE_CODES, LANGUAGES } from '@/constants/languages';
 import { usePalette } from '@/hooks/usePalette';
+import { useRoomForText } from '@/hooks/useRoomForText';
 import { useText } from '@/hooks/useText';
 import { selectionHaptic } from '@/lib/haptics';
 import { changeSettings, useSettings } from '@/store/settings';
@@ -15,6 +16,7 @@ export function LanguageList(): ReactElement {
   const chosen = useSettings((settings) => settings.language);
   const { gold, goldTint } = usePalette();
   const panel = usePanelStyle();
+  const width = useRoomForText() === 'ample' ? '48.8%' : '100%';
   return (
     <View role="radiogroup" aria-label={t('settings.language')} style={styles.grid}>
       {LANGUAGE_CODES.map((language) => (
@@ -26,6 +28,7 @@ export function LanguageList(): ReactElement {
           style={[
             panel,
             styles.option,
+            { width },
             language === chosen && { borderColor: gold, backgroundColor: goldTint },
           ]}
           onPress={() => {
@@ -44,12 +47,12 @@ export function LanguageList(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8 },
   option: {
-    width: '48.8%',
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: 14,
     paddingHorizontal: 14,
+    paddingVertical: 4,
   },
   name: { flex: 1 },
 });

@@ -33,6 +33,7 @@ export function TextSizeSlider(): ReactElement {
       </View>
       <View style={styles.line}>
         <IconButton
+          repeatable
           icon="format-font-size-decrease"
           label={t('settings.smaller')}
           disabled={step === 0}
@@ -55,6 +56,7 @@ export function TextSizeSlider(): ReactElement {
           onValueChange={(next) => void choose(next)}
         />
         <IconButton
+          repeatable
           icon="format-font-size-increase"
           label={t('settings.larger')}
           disabled={step === LAST_STEP}

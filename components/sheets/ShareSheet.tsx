@@ -1,6 +1,9 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ParseKeys } from 'i18next';
 import { useRef, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useText } from '@/hooks/useText';
+import { useTextScale } from '@/hooks/useTextScale';
 import { withCredit, type Quote } from '@/lib/library/quotes';
 import { report } from '@/lib/report';
 import { shareImage, shareText } from '@/lib/share/send';
@@ -14,53 +17,68 @@ import { Sheet } from './Sheet';
 
 const SHAPES: ImageShape[] = ['story', 'square'];
 
-async function shareAsText({ text, author }: Quote): Promise<void> {
-  try {
-    if ((await shareText(withCredit(text, author))) === 'copied') showMessage('share.copied');
-  } catch (error) {
-    report(error);
-    showMessage('share.textFailed');
-  }
-}
+/** The height of all but the preview: a fixed part, and a part that grows with the text. */
+const CONTROLS_HEIGHT = { fixed: 200, scaled: 120 };
 
 export function ShareSheet({ quote }: { quote: Quote }): ReactElement {
   const t = useText();
   const [shape, setShape] = useState<ImageShape>('story');
-  const [sharing, setSharing] = useState(false);
+  const [sharing, setSharing] = useState<'image' | 'text'>();
   const image = useRef<View>(null);
   const sending = useRef(false);
   const window = useWindowDimensions();
-  const previewHeight = Math.min(window.width - 32, window.height * 0.42, 360);
+  const room = window.height - CONTROLS_HEIGHT.fixed - CONTROLS_HEIGHT.scaled * useTextScale();
+  const previewHeight = Math.max(120, Math.min(window.width - 32, room, 360));
   const pixels = IMAGE_SIZES[shape];
+  const drawing = sharing === 'image';
+  const text = withCredit(quote.text, quote.author);
 
-  async function send(): Promise<void> {
-    if (!image.current || sending.current) return;
-    sending.current = true;
+  async function attempt(task: () => Promise<void>, failure: ParseKeys): Promise<void> {
     try {
-      await shareImage(image.current, shape);
+      await task();
     } catch (error) {
       report(error);
-      showMessage('share.failed', { key: 'share.asText', run: () => void shareAsText(quote) });
+      showMessage(failure);
     }
+    setSharing(undefined);
+  }
+
+  async function sendImage(): Promise<void> {
+    const view = image.current;
+    if (!view || sending.current) return;
+    sending.current = true;
+    await attempt(() => shareImage(view, shape), 'share.failed');
     sending.current = false;
-    setSharing(false);
+  }
+
+  async function sendText(): Promise<void> {
+    setSharing('text');
+    if ((await shareText(text)) === 'copied') showMessage('share.copied');
+  }
+
+  async function copyText(): Promise<void> {
+    showMessage((await setStringAsync(text)) ? 'share.copied' : 'share.copyFailed');
   }
 
   // Only a view of the image's full size is captured sharply.
-  const fullSize = sharing && (
+  const fullSize = drawing && (
     <View aria-hidden style={styles.offScreen}>
       <ShareImage
         ref={image}
         quote={quote}
         shape={shape}
         width={pixels.width / PixelRatio.get()}
-        onFitted={() => void send()}
+        onFitted={() => void sendImage()}
       />
     </View>
   );
 
   return (
-    <Sheet title={t('share.title')} offScreen={fullSize}>
+    <Sheet
+      title={t('share.title')}
+      offScreen={fullSize}
+      systemDialog={sharing && (drawing ? 'opening' : 'open')}
+    >
       <View aria-hidden style={[usePanelStyle(), styles.preview]}>
         <ShareImage
           key={shape}
@@ -76,11 +94,27 @@ export function ShareSheet({ quote }: { quote: Quote }): ReactElement {
             role="radio"
             label={t(`share.${choice}`)}
             chosen={choice === shape}
-            onPress={() => !sharing && setShape(choice)}
+            onPress={() => !drawing && setShape(choice)}
           />
         ))}
       </ChipGroup>
-      <Button label={t('share.send')} disabled={sharing} onPress={() => setSharing(true)} />
+      <Button label={t('share.send')} disabled={drawing} onPress={() => setSharing('image')} />
+      <View style={styles.textActions}>
+        <Button
+          kind="plain"
+          label={t('share.copy')}
+          disabled={drawing}
+          style={styles.textAction}
+          onPress={() => void attempt(copyText, 'share.copyFailed')}
+        />
+        <Button
+          kind="plain"
+          label={t('share.asText')}
+          disabled={drawing}
+          style={styles.textAction}
+          onPress={() => void attempt(sendText, 'share.textFailed')}
+        />
+      </View>
     </Sheet>
   );
 }
@@ -88,5 +122,7 @@ export function ShareSheet({ quote }: { quote: Quote }): ReactElement {
 const styles = StyleSheet.create({
   offScreen: { position: 'absolute', top: 0, left: -4000 },
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: 12 },
+  textActions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  textAction: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 12 },
   shapes: { justifyContent: 'center' },
 });

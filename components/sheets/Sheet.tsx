@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN } from '@/constants/layout';
@@ -11,6 +11,7 @@ import { ToastHost } from '../layout/ToastHost';
 import { IconButton } from '../ui/IconButton';
 import { Modal } from '../ui/Modal';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const SLIDE = { duration: 220 };
 
@@ -32,18 +33,30 @@ type Props = {
   children: ReactNode;
   /** Drawn out of sight. */
   offScreen?: ReactNode;
+  /** A system dialog is about to open above the sheet, or is open. */
+  systemDialog?: 'opening' | 'open';
 };
 
-export function Sheet({ title, children, offScreen }: Props): ReactElement {
+export function Sheet({ title, children, offScreen, systemDialog }: Props): ReactElement {
   const t = useText();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const slideAway = (): void => sheet.current?.close();
+  const [closing, setClosing] = useState<'byReader' | 'dismissed'>();
+
+  // On iOS, a modal that is removed from under a system dialog leaves a layer that takes every
+  // touch, so closing waits for the dialog. If the reader can reach the sheet, an open one has gone.
+  const mustWait =
+    Platform.OS === 'ios' &&
+    (systemDialog === 'opening' || (systemDialog === 'open' && closing === 'dismissed'));
+  useEffect(() => {
+    if (closing && !mustWait) closeSheet();
+  }, [closing, mustWait]);
 
   return (
-    <Modal label={title} onDismiss={closeSheet}>
+    <Modal label={title} onDismiss={() => setClosing('dismissed')}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().scrim }}>
-        <Pressable
+        <Touchable
           aria-hidden
           accessible={false}
           tabIndex={-1}
@@ -62,13 +75,13 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
           activeOffsetY={[-10, 10]}
           handleComponent={Handle}
           backgroundComponent={Background}
-          onClose={closeSheet}
+          onClose={() => setClosing('byReader')}
         >
           <BottomSheetScrollView
             contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + 16 }}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="heading">
+              <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={slideAway} />
@@ -77,7 +90,7 @@ export function Sheet({ title, children, offScreen }: Props): ReactElement {
           </BottomSheetScrollView>
         </BottomSheet>
         {offScreen}
-        <ToastHost />
+        <ToastHost inSheet />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -92,5 +105,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 20,
   },
   content: { ...COLUMN, gap: 12, paddingHorizontal: 16 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
 });

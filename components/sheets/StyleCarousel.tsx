@@ -1,35 +1,50 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { CARD_STYLES, type CardStyle } from '@/constants/cardStyles';
 import { COLUMN } from '@/constants/layout';
 import { useScheme } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { Quote } from '@/lib/library/quotes';
-import { useSettings } from '@/store/settings';
 import { CardBackground } from '../quotes/CardBackground';
 import { CardText } from '../quotes/CardText';
 
 const PREVIEW_SCALE = 0.75;
+const MAX_PREVIEW_TEXT_SCALE = 1.45;
 const SLIDES = [...CARD_STYLES];
 // A first frame can be timed just before the start. An ease-out would then step backwards, past
 // the end of the row, and the carousel would spring back instead of sliding.
 const SLIDING = { duration: 260, easing: Easing.inOut(Easing.quad) };
 
-type Props = { quote: Quote; index: number; onSwipe: (index: number) => void };
+/** After a swipe the index follows the slides. Otherwise the slides follow the index. */
+export type Slide = { index: number; swiped: boolean };
+
+type Props = { quote: Quote; slide: Slide; setSlide: Dispatch<SetStateAction<Slide>> };
 
 /** The quote in each card style, to swipe through. */
-export function StyleCarousel({ quote, index, onSwipe }: Props): ReactElement {
+export function StyleCarousel({ quote, slide, setSlide }: Props): ReactElement {
+  const { index, swiped } = slide;
   const window = useWindowDimensions();
   const scheme = useScheme();
-  const scale = PREVIEW_SCALE * useSettings((settings) => settings.textScale);
+  const textScale = useTextScale();
+  const scale = PREVIEW_SCALE * Math.min(textScale, MAX_PREVIEW_TEXT_SCALE);
   const width = Math.min(window.width, COLUMN.maxWidth);
-  const height = Math.min(280, window.height * 0.36);
+  // Larger text leaves less room above the controls.
+  const height = Math.max(150, Math.min(280, window.height - 250 - 100 * textScale));
   const [firstIndex] = useState(index);
   const offset = useSharedValue(-index * width);
 
-  // Not its scrollTo, which ignores a turn back to the slide that it is just leaving.
-  useEffect(() => offset.set(withTiming(-index * width, SLIDING)), [offset, index, width]);
+  // The carousel's own scrollTo ignores a quick turn back to the slide that it is leaving.
+  useEffect(() => {
+    if (!swiped) offset.set(withTiming(-index * width, SLIDING));
+  }, [offset, index, swiped, width]);
+
+  // Its onSnapToItem comes only once the slide has settled, well after it is in view.
+  function followSwipe(progress: number): void {
+    const inView = Math.round(progress);
+    setSlide((now) => (now.swiped && now.index !== inView ? { ...now, index: inView } : now));
+  }
 
   const preview = ({ item: cardStyle }: { item: CardStyle }): ReactElement => (
     <CardBackground colors={cardStyle[scheme]} style={styles.preview}>
@@ -38,7 +53,6 @@ export function StyleCarousel({ quote, index, onSwipe }: Props): ReactElement {
         cardStyle={cardStyle}
         scale={scale}
         maxLines={Math.max(1, Math.floor((height - 40) / (38 * scale)) - 1)}
-        allowFontScaling={false}
       />
     </CardBackground>
   );
@@ -56,7 +70,8 @@ export function StyleCarousel({ quote, index, onSwipe }: Props): ReactElement {
         renderWindowSize={5}
         layout={{ type: 'parallax', offset: 56, scale: 0.88, adjacentScale: 0.76 }}
         style={{ width, height }}
-        onSnapToItem={onSwipe}
+        onScrollStart={() => setSlide((now) => ({ ...now, swiped: true }))}
+        onProgressChange={followSwipe}
         onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
         renderItem={preview}
       />

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CARD_STYLES, cardStyleOf } from '@/constants/cardStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useText } from '@/hooks/useText';
 import type { Quote } from '@/lib/library/quotes';
-import { closeSheet } from '@/store/overlays';
+import { closeSheet, showMessage } from '@/store/overlays';
 import { changeSettings, useSettings } from '@/store/settings';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -11,19 +12,27 @@ import { Row } from '../ui/Row';
 import { Toggle } from '../ui/Toggle';
 import { Text } from '../ui/Text';
 import { Sheet } from './Sheet';
-import { StyleCarousel } from './StyleCarousel';
+import { StyleCarousel, type Slide } from './StyleCarousel';
 
 export function StylePicker({ quote }: { quote: Quote }): ReactElement {
   const t = useText();
   const { cardStyleId, widgetStyleId } = useSettings();
-  const [formerWidgetStyleId] = useState(widgetStyleId);
-  const [index, setIndex] = useState(CARD_STYLES.indexOf(cardStyleOf(cardStyleId)));
+  const [formerWidgetStyleId, setFormerWidgetStyleId] = useState(widgetStyleId);
+  const [slide, setSlide] = useState<Slide>({
+    index: CARD_STYLES.indexOf(cardStyleOf(cardStyleId)),
+    swiped: false,
+  });
+  const { index } = slide;
   const { id } = CARD_STYLES[index] ?? CARD_STYLES[0];
+  const name = t(`style.names.${id}` as 'style.names.1');
+  useAnnouncement(name);
 
-  // The widget always has a style: switched off, it goes back to its former one, else to another.
+  // Switched off, the widget goes back to its former style, or else to the card's.
   function switchWidgetStyle(on: boolean): void {
-    const former = [formerWidgetStyleId, cardStyleId, 1, 2].find((other) => other !== id);
-    void changeSettings({ widgetStyleId: on ? id : former });
+    const next = on ? id : [formerWidgetStyleId, cardStyleId].find((other) => other !== id);
+    if (next === undefined) return showMessage('style.widgetNeedsOne');
+    if (on) setFormerWidgetStyleId(widgetStyleId);
+    void changeSettings({ widgetStyleId: next });
   }
 
   async function apply(): Promise<void> {
@@ -32,17 +41,18 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
 
   return (
     <Sheet title={t('style.title')}>
-      <StyleCarousel quote={quote} index={index} onSwipe={setIndex} />
+      <StyleCarousel quote={quote} slide={slide} setSlide={setSlide} />
       <View style={styles.stepper}>
         <IconButton
+          repeatable
           icon="chevron-left"
           label={t('style.previous')}
           disabled={index === 0}
-          onPress={() => setIndex(index - 1)}
+          onPress={() => setSlide({ index: index - 1, swiped: false })}
         />
-        <View aria-live="polite">
+        <View role={Platform.select({ web: 'status' })} style={styles.name}>
           <Text variant="strong" centered>
-            {t(`style.names.${id}` as 'style.names.1')}
+            {name}
           </Text>
           <Text
             variant="small"
@@ -51,10 +61,11 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
           >{`${index + 1} / ${CARD_STYLES.length}`}</Text>
         </View>
         <IconButton
+          repeatable
           icon="chevron-right"
           label={t('style.next')}
           disabled={index === CARD_STYLES.length - 1}
-          onPress={() => setIndex(index + 1)}
+          onPress={() => setSlide({ index: index + 1, swiped: false })}
         />
       </View>
       <Row icon="widgets-outline" label={t('style.forWidget')}>
@@ -70,5 +81,6 @@ export function StylePicker({ quote }: { quote: Quote }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
 });

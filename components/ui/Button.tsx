@@ -6,9 +6,14 @@ import { Text } from './Text';
 
 const TONES = { main: 'onButton', plain: 'text', danger: 'danger' } as const;
 
-type Props = TouchableProps & { label: string; kind?: keyof typeof TONES };
+type Props = TouchableProps & {
+  label: string;
+  kind?: keyof typeof TONES;
+  /** Limits how far the label grows, where room is short. */
+  maxScale?: number;
+};
 
-export function Button({ label, kind = 'main', style, ...rest }: Props): ReactElement {
+export function Button({ label, kind = 'main', maxScale, style, ...rest }: Props): ReactElement {
   const palette = usePalette();
   const look =
     kind === 'main'
@@ -16,7 +21,7 @@ export function Button({ label, kind = 'main', style, ...rest }: Props): ReactEl
       : { minHeight: 48, borderWidth: 1, borderColor: palette.border };
   return (
     <Touchable style={[styles.pill, look, style]} {...rest}>
-      <Text variant="strong" tone={TONES[kind]} centered>
+      <Text variant="strong" tone={TONES[kind]} maxScale={maxScale} centered>
         {label}
       </Text>
     </Touchable>

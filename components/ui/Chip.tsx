@@ -33,6 +33,7 @@ export function Chip({
       aria-checked={chosen}
       disabled={disabled}
       testID={testID}
+      style={styles.target}
       onPress={() => {
         selectionHaptic();
         onPress();
@@ -44,7 +45,9 @@ export function Chip({
             <Icon name="check" size={16} color={palette.gold} />
           </View>
         )}
-        <Text tone={chosen ? 'text' : 'muted'}>{label}</Text>
+        <Text tone={chosen ? 'text' : 'muted'} style={styles.label}>
+          {label}
+        </Text>
       </View>
     </Touchable>
   );
@@ -55,15 +58,18 @@ export function ChipGroup({ style, ...rest }: ViewProps & { children: ReactNode 
 }
 
 const styles = StyleSheet.create({
-  // With or without its tick a chip is as wide, so that a tap moves none of its neighbours.
+  target: { maxWidth: '100%' },
+  // A chip has the same width with and without its tick, so a tap moves no other chip.
   chip: {
     minHeight: 40,
-    borderRadius: 20,
+    borderRadius: 28,
+    paddingVertical: 4,
     borderWidth: 1,
     paddingHorizontal: 12,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  label: { flexShrink: 1 },
   tick: { width: 20 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
 });

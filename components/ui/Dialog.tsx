@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
 import { Modal } from './Modal';
@@ -27,11 +28,13 @@ export function Dialog({
   destructive,
   children,
 }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const clear = { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 };
   return (
     <Modal label={title} onDismiss={cancel.onPress}>
       <ScrollView
         style={{ backgroundColor: usePalette().scrim }}
-        contentContainerStyle={styles.scrim}
+        contentContainerStyle={[styles.scrim, clear]}
         keyboardShouldPersistTaps="handled"
       >
         <Panel style={styles.panel}>
@@ -55,5 +58,5 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   scrim: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 16 },
-  panel: { width: '100%', maxWidth: 360, padding: 24, gap: 12 },
+  panel: { width: '100%', maxWidth: 360, padding: 20, gap: 12 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal as NativeModal } from 'react-native';
 import { useOverlayDismissal } from '@/hooks/useOverlayDismissal';
+import { TapShield } from './TapShield';
 
 type Props = { label: string; onDismiss: () => void; children: ReactNode };
 
@@ -16,6 +17,7 @@ export function Modal({ label, onDismiss, children }: Props): ReactElement {
       onRequestClose={onDismiss}
     >
       {children}
+      <TapShield />
     </NativeModal>
   );
 }

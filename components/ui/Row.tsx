@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { useRoomForText } from '@/hooks/useRoomForText';
 import { Icon, type IconName } from './Icon';
 import { usePanelStyle } from './Panel';
 import { Touchable } from './Touchable';
@@ -18,11 +19,12 @@ type Props = {
 
 export function Row({ label, icon, detail, onPress, children }: Props): ReactElement {
   const { gold } = usePalette();
+  const roomy = useRoomForText() !== 'tight';
   const style = [usePanelStyle(), styles.row];
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={gold} />}
-      <View style={styles.words}>
+      {icon && roomy && <Icon name={icon} size={22} color={gold} />}
+      <View style={styles.text}>
         <Text>{label}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -34,6 +34,7 @@ const VARIANTS = {
   body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 22 },
   small: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 19 },
+  tab: { fontFamily: 'Inter_400Regular', fontSize: 12, lineHeight: 16 },
   tiny: { fontFamily: 'Inter_400Regular', fontSize: 10, lineHeight: 14 },
 } satisfies Record<string, Variant>;
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { selectionHaptic } from '@/lib/haptics';
 import { Touchable } from './Touchable';
@@ -12,8 +12,24 @@ type Props = {
   testID?: string;
 };
 
+const THUMB_TRAVEL = 20;
+
+async function slide(offset: Animated.Value, toValue: number): Promise<void> {
+  const duration = (await AccessibilityInfo.isReduceMotionEnabled()) ? 0 : 160;
+  Animated.timing(offset, { toValue, duration, useNativeDriver: Platform.OS !== 'web' }).start();
+}
+
 export function Toggle({ label, on, onChange, disabled, testID }: Props): ReactElement {
   const { gold, muted, surface } = usePalette();
+  const target = on ? THUMB_TRAVEL : 0;
+  const [offset] = useState(() => new Animated.Value(target));
+  const lastTarget = useRef(target);
+
+  useEffect(() => {
+    if (target !== lastTarget.current) void slide(offset, target);
+    lastTarget.current = target;
+  }, [offset, target]);
+
   return (
     <Touchable
       role="switch"
@@ -32,10 +48,10 @@ export function Toggle({ label, on, onChange, disabled, testID }: Props): ReactE
           { borderColor: on ? gold : muted, backgroundColor: on ? gold : surface },
         ]}
       >
-        <View
+        <Animated.View
           style={[
             styles.thumb,
-            { backgroundColor: on ? surface : muted, alignSelf: on ? 'flex-end' : 'flex-start' },
+            { backgroundColor: on ? surface : muted, transform: [{ translateX: offset }] },
           ]}
         />
       </View>

@@ -21,9 +21,11 @@ const STACKED_MARKS = new RegExp(`\\p{M}{${MAX_CHARACTER_UNITS}}`, 'u');
 const INVISIBLE =
   /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u115f\u1160\u180e\u200b\u202a-\u202e\u2060-\u206f\u3164\ufeff\uffa0]/g;
 const LINE_BREAK = /\r\n|[\n\v\f\r\u2028\u2029]/;
-/** U+2800 is the blank Braille cell. */
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+const BLANK_BRAILLE_CELL = /\u2800/g;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const DIRECTION_MARKS = ['\u200e', '\u200f', '\u061c'];
+
+const LIST_LINES = 10;
 
 const isHuge = (text: string, { max }: Limits): boolean => text.length > max * MAX_CHARACTER_UNITS;
 
@@ -32,6 +34,7 @@ function tidy(raw: string, limits: Limits): string {
   if (isHuge(trimmed, limits)) return trimmed;
   const text = trimmed
     .replace(INVISIBLE, '')
+    .replace(BLANK_BRAILLE_CELL, ' ')
     .split(LINE_BREAK)
     .map((line) => (VISIBLE.test(line) ? line.trimEnd() : ''))
     .join('\n')
@@ -59,6 +62,12 @@ function charactersOf(text: string): string[] {
 export function countCharacters(tidied: Draft, field: keyof DraftFaults): number | undefined {
   const text = tidied[field];
   return isHuge(text, DRAFT_LIMITS[field]) ? undefined : charactersOf(text).length;
+}
+
+/** More likely many quotes than one: very many lines, or several that are too long together. */
+export function looksLikeList({ text }: Draft, faults: DraftFaults): boolean {
+  const lines = text.split(LINE_BREAK, 4 * LIST_LINES).filter((line) => line.trim()).length;
+  return lines >= (faults.text?.key === 'editor.tooLong' ? 3 : LIST_LINES);
 }
 
 function findFault(text: string, limits: Limits): DraftFault | undefined {

@@ -1,4 +1,5 @@
-import { File, Paths } from 'expo-file-system';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform, Share, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -15,9 +16,13 @@ export async function shareImage(view: View, shape: ImageShape): Promise<void> {
     height: height / unit,
   });
 
-  // One name for every image, so that they never pile up. iOS gives a bare path.
-  const image = new File(Paths.cache, 'daily-quote.png');
-  await new File(captured.replace(/^\//, 'file:///')).move(image, { overwrite: true });
+  const folder = new Directory(Paths.cache, 'shared-image');
+  if (folder.exists) folder.delete();
+  folder.create();
+  // Android apps cache an image by its address, so a reused name would show the previous one.
+  const image = new File(folder, `daily-quote-${randomUUID().slice(0, 8)}.png`);
+  // iOS gives a bare path.
+  await new File(captured.replace(/^\//, 'file:///')).move(image);
   await shareAsync(image.uri, { mimeType: 'image/png', UTI: 'public.png' });
 }
 

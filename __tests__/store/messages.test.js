@@ -1,0 +1,43 @@
+import { dismissMessage, showMessage, useOverlays } from '@/store/overlays';
+
+const shown = () => useOverlays.getState().message;
+let undone;
+const offerUndo = (key, what) =>
+  showMessage(key, { key: 'common.undo', run: () => undone.push(what) });
+
+function undo() {
+  const message = shown();
+  dismissMessage(message);
+  message.action.run();
+}
+
+beforeEach(() => {
+  undone = [];
+  useOverlays.setState(useOverlays.getInitialState());
+});
+
+test('Taps: two changes of one kind are both undone, the later first', () => {
+  offerUndo('hidden.done', 'first');
+  offerUndo('hidden.done', 'second');
+  expect(shown().count).toBe(2);
+  undo();
+  expect([undone, shown()]).toEqual([['second', 'first'], null]);
+});
+
+test('Taps: an Undo that another message covers gets its turn again, and a plain message does not', () => {
+  offerUndo('favorites.removed', 'favorite');
+  showMessage('share.copied');
+  offerUndo('reminders.removed', 'reminder');
+  undo();
+  expect([undone, shown().key]).toEqual([['reminder'], 'favorites.removed']);
+  undo();
+  expect([undone, shown()]).toEqual([['reminder', 'favorite'], null]);
+});
+
+test('an Undo that has run out is not joined to a later one', () => {
+  offerUndo('favorites.removed', 'old');
+  dismissMessage(shown());
+  offerUndo('favorites.removed', 'new');
+  undo();
+  expect(undone).toEqual(['new']);
+});
