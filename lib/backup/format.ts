@@ -87,7 +87,7 @@ const backupSchema = v.object({
 
 export function formatBackup({ savedOn, ...data }: Backup): string {
   const withReadableTimes = (key: string, value: unknown): unknown =>
-    key === 'createdAt' || key === 'updatedAt' ? new Date(value as number) : value;
+    key === 'createdAt' || key === 'updatedAt' ? new Date(value as number).toISOString() : value;
   const file = { format: BACKUP_FORMAT, version: VERSION, savedOn, ...data };
   return `${JSON.stringify(file, withReadableTimes, 2)}\n`;
 }

@@ -3,9 +3,9 @@ import { isFilled, type TableRecord } from './records';
 import { mayNameAuthor, roleOfHeader, topicOfName, type Role } from './words';
 
 /** Each role's column. */
-export type Columns = Partial<Record<Role, number>>;
+type Columns = Partial<Record<Role, number>>;
 
-export type Header = { record: TableRecord; columns: Columns; namedColumns: number };
+type Header = { record: TableRecord; columns: Columns; namedColumns: number };
 
 const MAX_ROWS_ABOVE_HEADER = 20;
 /** Enough to tell what a column holds. */
@@ -45,7 +45,8 @@ function proseWeight(cell: string): number {
 }
 
 /** Fills in, by what the columns hold, the roles that no header names. */
-export function inferColumns(body: TableRecord[], named: Columns, hasHeader: boolean): Columns {
+export function inferColumns(body: TableRecord[], header?: Header, likelyText?: number): Columns {
+  const named = header?.columns ?? {};
   const sample = body.slice(0, SAMPLE.rows);
   const width = Math.min(Math.max(0, ...sample.map(({ cells }) => cells.length)), SAMPLE.columns);
   const free = Array.from({ length: width }, (_, at) => ({
@@ -57,10 +58,13 @@ export function inferColumns(body: TableRecord[], named: Columns, hasHeader: boo
 
   const topics = free.find(({ values }) => mostly(values, topicOfName));
   const worded = free.filter((column) => column !== topics && mostly(column.values, isWords));
-  const weights = worded.map(({ values }) => values.reduce((sum, c) => sum + proseWeight(c), 0));
+  const weights = worded.map(
+    ({ at, values }) =>
+      values.reduce((sum, cell) => sum + proseWeight(cell), 0) * (at === likelyText ? 2 : 1),
+  );
   const text = named.text ?? worded[weights.indexOf(Math.max(...weights))]?.at ?? free[0]?.at;
   const others = worded.map(({ at }) => at).filter((at) => at !== text);
   // Under a header, a column of another name is an extra one.
-  const author = hasHeader ? undefined : (others.find((at) => at > text!) ?? others.at(-1));
+  const author = header ? undefined : (others.find((at) => at > text!) ?? others.at(-1));
   return { text, author: named.author ?? author, topic: named.topic ?? topics?.at };
 }

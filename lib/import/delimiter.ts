@@ -14,7 +14,7 @@ export const continuesSentence = (cell = ''): boolean =>
 /** Whether the delimiter parts cells here, and is not punctuation, an indent or a bullet's tab. */
 function hasCells({ raw, cells, broken }: TableRecord, delimiter: string, inCsv: boolean): boolean {
   if (cells.length < 2 || broken) return false;
-  if (delimiter === '||') return true;
+  if (delimiter === '||') return !cells.some((cell) => cell.includes('|'));
   if (delimiter === '\t') return !/^[-–—]$/.test(cells[0]!.trim()) && !LIST_MARKER.test(raw);
   if (delimiter === '|' || inCsv) return !cells.slice(1).some(continuesSentence);
   return !cells.slice(1).some((cell) => cell.startsWith(' '));

@@ -10,6 +10,9 @@ const ROWS_PER_TURN = 500;
 /** Enough to recognise a row that is left out, which may be megabytes long. */
 const EXCERPT_LENGTH = 200;
 
+/** What bytes that are not UTF-8 become, and control codes. */
+const UNREADABLE = /[\ufffd\0-\x08\x0e-\x1f]/;
+
 /** Case and spacing do not make a quote another one. */
 function identityOf({ text, author }: Pick<OwnQuote, 'text' | 'author'>): string {
   return `${text}\0${author ?? ''}`.toLowerCase().replace(/\s+/g, ' ');
@@ -18,7 +21,7 @@ function identityOf({ text, author }: Pick<OwnQuote, 'text' | 'author'>): string
 function checkRow({ line, text, author, topic = '', problem }: SourceRow): Draft | SkippedRow {
   const row = { line, text: (text || author || topic).slice(0, EXCERPT_LENGTH) };
   if (problem) return { ...row, reason: problem };
-  if (`${text}${author}`.includes('\ufffd')) return { ...row, reason: 'badCharacters' };
+  if (UNREADABLE.test(text + author)) return { ...row, reason: 'badCharacters' };
   const draft = tidyDraft({ text, author, topicId: topicOfName(topic) ?? null });
   const faults = findFaults(draft);
   if (faults.text) return { ...row, reason: 'text', fault: faults.text };

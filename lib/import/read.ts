@@ -16,6 +16,21 @@ import {
 const MAX_RECORDS = MAX_IMPORT_QUOTES * 2;
 const MAX_LINES = MAX_IMPORT_QUOTES * 20;
 
+/** UTF-16 text and a spreadsheet's own format are full of them. */
+const MAX_STRAY_NULS = 2;
+
+/** Evens out what a copy from a web page, a chat or another system brings along. */
+function normalize(text: string): string {
+  return (
+    text
+      .replace(/^\ufeff+/, '')
+      .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+      .replace(/^```\w*$/gm, '')
+      // No-break spaces would stop the quote from wrapping. French keeps those at its punctuation.
+      .replace(/(?<!«)\xa0(?![;:!?»])/g, ' ')
+  );
+}
+
 /** Null for a text that is plainly too long. */
 function readRows(text: string, { name = '', joinLines }: ImportSource): Reading | null {
   const inCsv = /\.[ct]sv$/i.test(name);
@@ -33,11 +48,11 @@ function readRows(text: string, { name = '', joinLines }: ImportSource): Reading
 export function readSource(source: ImportSource): Reading | ImportRefusal {
   // A file was measured before it was read.
   if (!source.name && exceedsMegabytes(source.text, MAX_IMPORT_MB)) return { refused: 'tooLarge' };
-  if (source.name && source.text.includes('\0')) return { refused: 'notText' };
+  if (source.text.slice(0, 1000).split('\0').length > MAX_STRAY_NULS + 1)
+    return { refused: 'notText' };
   if (source.text.slice(0, 100).includes(`"${BACKUP_FORMAT}"`)) return { refused: 'isBackup' };
 
-  const text = source.text.replace(/^\ufeff+/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n');
-  const reading = readRows(text, source);
+  const reading = readRows(normalize(source.text), source);
   const count = reading?.rows.filter(({ problem }) => problem !== 'heading').length ?? Infinity;
   return reading && count <= MAX_IMPORT_QUOTES ? reading : { refused: 'tooMany' };
 }

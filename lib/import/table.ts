@@ -1,16 +1,14 @@
-import { findHeader, inferColumns, type Columns } from './columns';
+import { findHeader, inferColumns } from './columns';
 import { continuesSentence } from './delimiter';
 import { endsSentence, splitCredit, unquote } from './punctuation';
-import { isFilled, type TableRecord } from './records';
+import { isFilled, isPunctuation, type TableRecord } from './records';
 import type { Reading, SourceRow } from './types';
 import { roleOfHeader } from './words';
-
-const QUOTE_UNQUOTE_COLUMNS: Columns = { author: 0, text: 1 };
 
 const filledCells = ({ cells }: TableRecord): string[] =>
   cells.filter(isFilled).map((cell) => cell.trim());
 
-/** With no header: lone cells at the top that are no sentences, set off by their shape or a gap. */
+/** With no header: lone cells at the top that are no sentences, and are set off or a mere label. */
 function countTitleRows(records: TableRecord[]): number {
   const count = records.findIndex((record) => {
     const [first = '', second] = filledCells(record);
@@ -19,7 +17,8 @@ function countTitleRows(records: TableRecord[]): number {
   const [title, next] = [records[count - 1], records[count]];
   if (!title || !next || count > 3) return 0;
   const setOff = next.line > title.line + 1 || title.cells.length < next.cells.length;
-  return setOff || roleOfHeader(title.raw) ? count : 0;
+  const isOneWord = /^[A-Za-zÀ-ÿ]+$/.test(filledCells(title).join());
+  return setOff || isOneWord || roleOfHeader(title.raw) ? count : 0;
 }
 
 /** The number of cells that most rows have. */
@@ -39,19 +38,18 @@ export function readTable(records: TableRecord[], delimiter: string): Reading {
   const fits = ({ cells, broken }: TableRecord): boolean =>
     !broken && !cells.slice(width).some(isFilled);
   const sound = body.filter(fits);
-  const columns =
-    delimiter === '||' && !header
-      ? QUOTE_UNQUOTE_COLUMNS
-      : inferColumns(sound, header?.columns ?? {}, Boolean(header));
-  const textAt = columns.text ?? 0;
-  const isPunctuation = /[,;]/.test(delimiter);
+  // QuoteUnquote puts the author first.
+  const columns = inferColumns(sound, header, delimiter === '||' ? 1 : undefined);
   const isPadded = (labels ?? sound[0]?.cells)?.[1]?.startsWith(' ');
 
   function problemOf(record: TableRecord): SourceRow['problem'] {
     if (record.broken) return 'strayQuoteMark';
     if (record.raw === header?.record.raw) return 'heading';
     // An unquoted comma moves the rest of the sentence into the next cell.
-    const spills = isPunctuation && !isPadded && continuesSentence(record.cells[textAt + 1]);
+    const spills =
+      isPunctuation(delimiter) &&
+      !isPadded &&
+      continuesSentence(record.cells[(columns.text ?? 0) + 1]);
     return spills || !fits(record) ? 'extraCells' : undefined;
   }
 
@@ -64,8 +62,8 @@ export function readTable(records: TableRecord[], delimiter: string): Reading {
     const cell = (column?: number): string => cells[column ?? -1]?.trim() ?? '';
     const { text, author } =
       columns.author === undefined || cells.length === 1
-        ? splitCredit(cell(cells.length === 1 ? 0 : textAt))
-        : { text: cell(textAt), author: cell(columns.author).replace(/^[-–—―~]+\s*/, '') };
+        ? splitCredit(cell(cells.length === 1 ? 0 : columns.text))
+        : { text: cell(columns.text), author: cell(columns.author).replace(/^[-–—―~]+\s*/, '') };
     return { line, text: unquote(text), author, topic: cell(columns.topic) };
   }
 
