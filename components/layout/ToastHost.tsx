@@ -1,7 +1,8 @@
 import { toast, useToaster } from '@backpackapp-io/react-native-toast';
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
@@ -9,12 +10,13 @@ import { dismissMessage, useOverlays, type Message } from '@/store/overlays';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const FADE_IN = { duration: 150 };
 const DURATION_MS = 5000;
 /** Time enough to find the toast's button by swiping. */
 const SCREEN_READER_DURATION_MS = 30_000;
 
-/** Distances from the safe area's edge that leave the controls there uncovered. */
-const CLEARANCE = { header: 92, tabBarOrButton: 96, cardActionsAndBanner: 208 };
+/** Distances from an edge that leave the controls there uncovered. */
+const CLEARANCE = { sheetHeader: 52, header: 72, tabBarOrButton: 96, cardActionsAndBanner: 232 };
 
 async function durationOf({ action }: Message): Promise<number> {
   // A browser cannot tell, and always answers yes.
@@ -25,7 +27,8 @@ async function durationOf({ action }: Message): Promise<number> {
 function usePlacement(inSheet: boolean): { top: number } | { bottom: number } {
   const insets = useSafeAreaInsets();
   const path = usePathname();
-  if (inSheet || Keyboard.isVisible()) return { top: insets.top + CLEARANCE.header };
+  if (inSheet) return { top: CLEARANCE.sheetHeader };
+  if (Keyboard.isVisible()) return { top: insets.top + CLEARANCE.header };
   const showsCard = path === '/' || path.startsWith('/quote/');
   return {
     bottom: insets.bottom + CLEARANCE[showsCard ? 'cardActionsAndBanner' : 'tabBarOrButton'],
@@ -35,11 +38,15 @@ function usePlacement(inSheet: boolean): { top: number } | { bottom: number } {
 /** The library times and announces it. Its own view would hide the button from VoiceOver. */
 function Toast({ message, inSheet }: { message: Message; inSheet: boolean }): ReactElement {
   const t = useText();
-  const { toasts, handlers } = useToaster();
+  const { toasts } = useToaster();
   const { id, key, action, count } = message;
   const text = count > 1 ? `${t(key)} (${count})` : t(key);
   const spoken = action ? `${text}. ${t(action.key)}` : text;
   const expired = toasts.some((shown) => shown.id === id && !shown.visible);
+
+  const opacity = useSharedValue(0);
+
+  useEffect(() => opacity.set(withTiming(1, FADE_IN)), [opacity]);
 
   useEffect(() => {
     const shown = durationOf(message).then((duration) =>
@@ -54,14 +61,10 @@ function Toast({ message, inSheet }: { message: Message; inSheet: boolean }): Re
 
   return (
     <View style={[styles.strip, usePlacement(inSheet)]}>
-      <Pressable
+      <Animated.View
         role="alert"
-        accessible={false}
-        tabIndex={-1}
         testID="toast-pressable"
-        style={[styles.toast, { backgroundColor: usePalette().text }]}
-        onPressIn={handlers.startPause}
-        onPressOut={handlers.endPause}
+        style={[styles.toast, { backgroundColor: usePalette().text, opacity }]}
       >
         <Text tone="background" style={styles.text}>
           {text}
@@ -79,7 +82,7 @@ function Toast({ message, inSheet }: { message: Message; inSheet: boolean }): Re
             </Text>
           </Touchable>
         )}
-      </Pressable>
+      </Animated.View>
     </View>
   );
 }
@@ -105,7 +108,8 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: 14,
   },
-  text: { flexShrink: 1, paddingVertical: 8 },
+  // At a large text size the button drops to a line of its own.
+  text: { flexGrow: 1, flexBasis: '55%', paddingVertical: 8 },
   action: { marginLeft: 'auto' },
   underlined: { textDecorationLine: 'underline' },
 });

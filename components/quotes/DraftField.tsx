@@ -15,7 +15,8 @@ const NEAR_LIMIT = 0.8;
 /** It has no `maxLength`, which would cut a paste silently. */
 export function DraftField({ label, fault, length = 0, limit, ...rest }: Props): ReactElement {
   const t = useText();
-  const height = 60 + 72 * useTextScale();
+  // It grows less than its text, to stay above the keyboard.
+  const height = 100 + 32 * useTextScale();
   return (
     <View style={styles.box}>
       <View style={styles.caption}>

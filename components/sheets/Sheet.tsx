@@ -66,6 +66,7 @@ export function Sheet({ title, children, offScreen, systemDialog }: Props): Reac
         <BottomSheet
           ref={sheet}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           animationConfigs={SLIDE}
           // By default it is one control to a screen reader, which hides the buttons inside.
           accessible={false}
@@ -88,9 +89,9 @@ export function Sheet({ title, children, offScreen, systemDialog }: Props): Reac
             </View>
             {children}
           </BottomSheetScrollView>
+          <ToastHost inSheet />
         </BottomSheet>
         {offScreen}
-        <ToastHost inSheet />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -11,7 +11,8 @@ import { CardBackground } from '../quotes/CardBackground';
 import { CardText } from '../quotes/CardText';
 
 const PREVIEW_SCALE = 0.75;
-const MAX_PREVIEW_TEXT_SCALE = 1.45;
+/** The height of a preview with three lines and its author, at scale 1. */
+const THREE_LINES_HEIGHT = 230;
 const SLIDES = [...CARD_STYLES];
 // A first frame can be timed just before the start. An ease-out would then step backwards, past
 // the end of the row, and the carousel would spring back instead of sliding.
@@ -28,10 +29,10 @@ export function StyleCarousel({ quote, slide, setSlide }: Props): ReactElement {
   const window = useWindowDimensions();
   const scheme = useScheme();
   const textScale = useTextScale();
-  const scale = PREVIEW_SCALE * Math.min(textScale, MAX_PREVIEW_TEXT_SCALE);
   const width = Math.min(window.width, COLUMN.maxWidth);
   // Larger text leaves less room above the controls.
   const height = Math.max(150, Math.min(280, window.height - 250 - 100 * textScale));
+  const scale = Math.min(PREVIEW_SCALE * textScale, height / THREE_LINES_HEIGHT);
   const [firstIndex] = useState(index);
   const offset = useSharedValue(-index * width);
 
