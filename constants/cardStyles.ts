@@ -3,7 +3,7 @@ import type { FontName } from './typography';
 
 type Hex = `#${string}`;
 
-/** A gradient from top left to bottom right, with the colours drawn on it. */
+/** A gradient from top to bottom, with the colours drawn on it. */
 export type CardColors = { from: Hex; to: Hex; text: Hex; accent: Hex };
 
 export type CardStyle = Record<Scheme, CardColors> & {
@@ -75,7 +75,7 @@ export const CARD_STYLES: readonly [CardStyle, ...CardStyle[]] = [
     fontFamily: 'RobotoSlab_400Regular',
     align: 'center',
     light: colors('#FFEE9E', '#F7C548', '#332300', '#5A3D00'),
-    dark: colors('#2E2204', '#574008', '#FFF2C2', '#F7D26A'),
+    dark: colors('#1A0E02', '#6B3A00', '#FFE9A8', '#FFC53D'),
   },
   {
     id: 9,

@@ -24,6 +24,19 @@ export const TYPEFACES = {
 
 export type FontName = keyof typeof TYPEFACES;
 
+/** The width of a lower-case letter such as "n", in ems: enough to tell where lines will break. */
+export const LETTER_WIDTHS: Record<FontName, number> = {
+  PlayfairDisplay_400Regular: 0.55,
+  PlayfairDisplay_400Regular_Italic: 0.515,
+  Inter_400Regular: 0.585,
+  Inter_600SemiBold: 0.6,
+  Quicksand_600SemiBold: 0.59,
+  RobotoSlab_400Regular: 0.58,
+  SpaceMono_400Regular: 0.612,
+  DancingScript_600SemiBold: 0.44,
+  Oswald_400Regular: 0.435,
+};
+
 /** Greek to the Indic and South-East Asian scripts, CJK, Hangul and full-width forms. */
 const OTHER_SCRIPTS = /[\u0370-\u1aaf\u1f00-\u1fff\u2e80-\ud7ff\uf900-\ufdff\uff00-\uffef]/;
 

@@ -19,8 +19,9 @@ const TEXT_FONTS = {
   SpaceMono_400Regular: 'space-mono/400Regular',
 };
 
-/** Kerning, ligatures, joined letters and accents: what applies without being asked for. */
-const DEFAULT_FEATURES = ['kern', 'liga', 'clig', 'rlig', 'calt', 'ccmp', 'locl', 'mark', 'mkmk'];
+/** The OpenType features that apply without being asked for. */
+const SPACING = ['kern', 'mark', 'mkmk'];
+const LIGATURES = ['liga', 'clig', 'rlig', 'calt', 'ccmp', 'locl'];
 
 /** With Vietnamese, and the usual punctuation. */
 const LATIN_RANGES = [
@@ -47,7 +48,9 @@ async function cut(source, name, codePoints, keepFeatures = []) {
 
 mkdirSync(output, { recursive: true });
 for (const [name, folder] of Object.entries(TEXT_FONTS)) {
-  await cut(`@expo-google-fonts/${folder}/${name}.ttf`, `${name}.ttf`, latin, DEFAULT_FEATURES);
+  // Inter has no ligatures, and its many alternate shapes would delay the first quote.
+  const features = name.startsWith('Inter') ? SPACING : [...SPACING, ...LIGATURES];
+  await cut(`@expo-google-fonts/${folder}/${name}.ttf`, `${name}.ttf`, latin, features);
 }
 
 const allGlyphs = require(`${ICON_SET}/glyphmaps/MaterialCommunityIcons.json`);

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAd } from '@/hooks/useAd';
 import { useText } from '@/hooks/useText';
-import { AD_SIZE, type AdPlacement } from '@/lib/ads/types';
+import { AD_CAPTION_HEIGHT, AD_SIZE, type AdPlacement } from '@/lib/ads/types';
 import { SilentErrorBoundary } from '../ui/SilentErrorBoundary';
 import { Text } from '../ui/Text';
 
+type Props = { placement: AdPlacement; captionColor: string };
+
 /** With no banner it is an empty view: no height, and nothing for a screen reader. */
-export function AdSlot({ placement }: { placement: AdPlacement }): ReactElement {
+export function AdSlot({ placement, captionColor }: Props): ReactElement {
   const t = useText();
   const banner = useAd(placement);
   return (
@@ -15,7 +17,7 @@ export function AdSlot({ placement }: { placement: AdPlacement }): ReactElement 
       {banner && (
         <SilentErrorBoundary>
           <View style={styles.slot}>
-            <Text variant="tiny" tone="muted">
+            <Text variant="tiny" scale={1} style={[styles.caption, { color: captionColor }]}>
               {t('ad.label')}
             </Text>
             <View style={styles.banner}>{banner}</View>
@@ -27,7 +29,7 @@ export function AdSlot({ placement }: { placement: AdPlacement }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  // The margin below keeps the banner clear of the tabs; the card's own gutter does so above.
-  slot: { alignItems: 'center', gap: 2, paddingBottom: 16 },
+  slot: { alignItems: 'center' },
+  caption: { height: AD_CAPTION_HEIGHT },
   banner: { ...AD_SIZE, overflow: 'hidden' },
 });

@@ -4,17 +4,18 @@ import type { ViewProps } from 'react-native';
 import type { CardColors } from '@/constants/cardStyles';
 import { usePanelStyle } from '../ui/Panel';
 
-export function CardBackground({
-  colors,
-  style,
-  ...rest
-}: ViewProps & { colors: CardColors }): ReactElement {
+type Props = ViewProps & {
+  colors: CardColors;
+  /** Without a card's border and round corners. */
+  fullBleed?: boolean;
+};
+
+export function CardBackground({ colors, fullBleed, style, ...rest }: Props): ReactElement {
+  const panel = usePanelStyle();
   return (
     <LinearGradient
       colors={[colors.from, colors.to]}
-      start={[0, 0]}
-      end={[1, 1]}
-      style={[usePanelStyle(), { flex: 1, overflow: 'hidden' }, style]}
+      style={[!fullBleed && panel, { flex: 1, overflow: 'hidden' }, style]}
       {...rest}
     />
   );

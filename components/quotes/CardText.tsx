@@ -1,79 +1,80 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { CardStyle } from '@/constants/cardStyles';
-import { needsSystemFont, TYPEFACES, type Typeface } from '@/constants/typography';
 import { useScheme } from '@/hooks/usePalette';
 import type { Quote } from '@/lib/library/quotes';
-import { Text } from '../ui/Text';
+import { fitToBox, magnify, type Room } from '@/lib/typesetting/fit';
+import { CreditText, QuoteText } from './CardLines';
+
+/** The largest size at a `scale` of 1. */
+const LARGEST = 38;
 
 type Props = {
-  quote: Pick<Quote, 'text' | 'author' | 'original' | 'work'>;
+  quote: Pick<Quote, 'text' | 'author'>;
   cardStyle: CardStyle;
+  /** The card's size against a phone's screen. */
   scale: number;
-  /** For the author, where the quote alone is shrunk to fit. */
-  creditScale?: number;
-  /** Ends the quote in an ellipsis after this many lines. */
+  /** For a picture, where a short line may be larger than on a screen. */
+  largest?: number;
+  /** Called once the words are drawn, and whole. */
+  onFitted?: () => void;
+  /** Unused: the words are always whole, and never follow the system's size. */
   maxLines?: number;
-  /** False for an image, which the system's text size must not change. */
-  allowFontScaling?: boolean;
-  testIDs?: { text: string; original: string };
+  allowFontScaling?: false;
 };
 
-/** A card's words: the quote, its English original and its credit. */
+/** A quote and its author, sized to fill the box that they are in: for previews and images. */
 export function CardText({
   quote,
   cardStyle,
   scale,
-  creditScale = scale,
-  maxLines,
-  allowFontScaling,
-  testIDs,
+  largest = LARGEST,
+  onFitted,
 }: Props): ReactElement {
-  const { text, accent } = cardStyle[useScheme()];
-  const { sizeFactor = 1 }: Typeface = TYPEFACES[cardStyle.fontFamily];
+  const colors = cardStyle[useScheme()];
   const textAlign = cardStyle.align;
-  const common = { scale, allowFontScaling };
-  // The factor evens out the letters; the lines stay as far apart in every style.
-  const size = !needsSystemFont(quote.text) && { fontSize: 24 * scale * sizeFactor };
-  return (
-    <View style={{ gap: 20 * scale }}>
-      <Text
-        {...common}
-        variant="quote"
-        font={cardStyle.fontFamily}
-        numberOfLines={maxLines}
-        testID={testIDs?.text}
-        style={[{ color: text, textAlign }, size]}
+  const [box, setBox] = useState<Room>();
+  // Below 1 only if the estimate was too low, as for a script that it does not know.
+  const [correction, setCorrection] = useState(1);
+
+  function check({ nativeEvent: { layout } }: LayoutChangeEvent, { height }: Room): void {
+    if (layout.height > height + 1) setCorrection(correction * 0.9);
+    else onFitted?.();
+  }
+
+  function words(room: Room): ReactElement {
+    const unit = scale * correction;
+    const unscaled = { width: room.width / scale, height: room.height / scale };
+    const type = magnify(fitToBox(quote, cardStyle.fontFamily, unscaled, largest), unit);
+    return (
+      <View
+        key={unit}
+        style={[styles.words, { gap: type.gap }]}
+        onLayout={(event) => check(event, room)}
       >
-        {quote.text}
-      </Text>
-      {quote.original ? (
-        <Text
-          {...common}
-          variant="original"
-          accessibilityLanguage="en"
-          testID={testIDs?.original}
-          style={{ color: text, textAlign }}
+        <QuoteText
+          font={cardStyle.fontFamily}
+          setting={type.quote}
+          style={{ color: colors.text, textAlign }}
         >
-          {quote.original}
-        </Text>
-      ) : null}
-      <View>
-        <Text
-          {...common}
-          scale={creditScale}
-          variant="author"
-          numberOfLines={maxLines && 1}
-          style={{ color: accent, textAlign }}
-        >
+          {quote.text}
+        </QuoteText>
+        <CreditText size={type.creditSize} style={{ color: colors.accent, textAlign }}>
           {quote.author}
-        </Text>
-        {quote.work ? (
-          <Text {...common} variant="small" style={{ color: accent, textAlign }}>
-            {quote.work}
-          </Text>
-        ) : null}
+        </CreditText>
       </View>
+    );
+  }
+
+  return (
+    <View style={styles.box} onLayout={({ nativeEvent: { layout } }) => setBox(layout)}>
+      {box && box.height > 0 && words(box)}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { flex: 1, justifyContent: 'center' },
+  // Out of the flow, so that the words take their full height and cannot stretch the box.
+  words: { position: 'absolute', left: 0, right: 0 },
+});

@@ -1,35 +1,46 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCardStyle } from '@/hooks/useCardStyle';
 import { useText } from '@/hooks/useText';
+import { useTextScale } from '@/hooks/useTextScale';
 import { removeOwnQuote } from '@/store/ownQuotes';
 import { goBack } from '../layout/Screen';
-import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { pillOn } from './QuoteActions';
 
-export function OwnQuoteActions({ id }: { id: string }): ReactElement {
+export const OWN_ACTIONS_HEIGHT = 60;
+/** "Bearbeiten" still fits half of a small screen. */
+const MAX_SCALE = 1.45;
+
+type Props = { id: string; onDeleting: () => void };
+
+export function OwnQuoteActions({ id, onDeleting }: Props): ReactElement {
   const t = useText();
+  const { colors } = useCardStyle();
+  const scale = Math.min(useTextScale(), MAX_SCALE);
   const [confirming, setConfirming] = useState(false);
 
   async function remove(): Promise<void> {
     setConfirming(false);
+    onDeleting();
     if (await removeOwnQuote(id)) goBack();
   }
 
+  const button = (label: string, onPress: () => void): ReactElement => (
+    <Touchable style={[styles.button, pillOn(colors)]} onPress={onPress}>
+      <Text variant="strong" scale={scale} centered style={{ color: colors.text }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <View style={styles.row}>
-      <Button
-        kind="plain"
-        label={t('common.edit')}
-        style={styles.button}
-        onPress={() => router.navigate({ pathname: '/editor', params: { id } })}
-      />
-      <Button
-        kind="danger"
-        label={t('common.delete')}
-        style={styles.button}
-        onPress={() => setConfirming(true)}
-      />
+      {button(t('common.edit'), () => router.navigate({ pathname: '/editor', params: { id } }))}
+      {button(t('common.delete'), () => setConfirming(true))}
       {confirming && (
         <Dialog
           destructive
@@ -44,6 +55,12 @@ export function OwnQuoteActions({ id }: { id: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
-  button: { flex: 1, paddingHorizontal: 8 },
+  row: {
+    height: OWN_ACTIONS_HEIGHT,
+    flexDirection: 'row',
+    gap: 12,
+    paddingTop: 12,
+    paddingHorizontal: 16,
+  },
+  button: { flex: 1 },
 });

@@ -1,86 +1,129 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { cardStyleOf } from '@/constants/cardStyles';
-import { useScheme } from '@/hooks/usePalette';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN } from '@/constants/layout';
+import { useCardStyle } from '@/hooks/useCardStyle';
 import { useText } from '@/hooks/useText';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { Quote } from '@/lib/library/quotes';
-import { openSheet } from '@/store/overlays';
-import { useSettings } from '@/store/settings';
-import { NotForMeButton } from '../steering/NotForMeButton';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { CardBackground } from './CardBackground';
-import { CardText } from './CardText';
-import { Heart } from './Heart';
+import { CREDIT, fitToScreen, ORIGINAL_FONT } from '@/lib/typesetting/fit';
+import { CardCredit, CREDIT_PADDING, type CreditLink } from './CardCredit';
+import { CreditText, QuoteText } from './CardLines';
+import { BAR_HEIGHT } from './CardScreen';
+import { FadingScroll } from './FadingScroll';
+import { ACTIONS_HEIGHT, pillOn, QuoteActions } from './QuoteActions';
 
-const TODAY_TEST_IDS = { text: 'today-quote', original: 'today-original' };
+const GUTTER = 24;
+const TOPIC = { padding: 3, margin: 16 };
+const ABOVE_ACTIONS = 4;
+/** For a screen reader, on a phone and in a browser. */
+const IN_ENGLISH = { accessibilityLanguage: 'en', lang: 'en' };
 
 type Props = {
   quote: Quote;
-  /** Today offers the style picker; the detail screen names the work. */
-  on: 'today' | 'detail';
-  /** The height to centre the words in, so that they stay put if the card gets shorter. */
-  steadyHeight?: number;
+  /** Lines under the author. */
+  notes?: string[];
+  creditLink?: CreditLink;
+  /** The height of what the screen has below the actions. */
+  heightBelow: number;
+  /** Goes above the words, which give way only if they must. */
+  notice?: ReactNode;
+  testIDs?: { text: string; original: string; author: string };
 };
 
-/** The full card with its actions. What does not fit scrolls inside it. */
-export function ReadingCard({ quote, on, steadyHeight }: Props): ReactElement {
+const topicHeight = (size: number): number =>
+  size * CREDIT.lineHeight + 2 * (TOPIC.padding + 1) + TOPIC.margin;
+
+/** A quote on a CardScreen. Its author and actions stay in view; words that do not fit scroll. */
+export function ReadingCard({
+  quote,
+  notes,
+  creditLink,
+  heightBelow,
+  notice,
+  testIDs,
+}: Props): ReactElement {
   const t = useText();
-  const cardStyle = cardStyleOf(useSettings((settings) => settings.cardStyleId));
-  const scale = useSettings((settings) => settings.textScale);
-  const colors = cardStyle[useScheme()];
-  const scroll = useRef<ScrollView>(null);
-  const onToday = on === 'today';
+  const { cardStyle, colors } = useCardStyle();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [noticeHeight, setNoticeHeight] = useState(0);
+
+  // Worked out, not measured, so that the quote is drawn at once and at its final size.
+  const chrome = BAR_HEIGHT + ABOVE_ACTIONS + ACTIONS_HEIGHT + heightBelow;
+  const room = {
+    width: Math.min(window.width, COLUMN.maxWidth) - 2 * GUTTER,
+    height: window.height - insets.top - insets.bottom - chrome,
+  };
+  const type = fitToScreen(
+    { ...quote, notes },
+    cardStyle.fontFamily,
+    room,
+    useTextScale(),
+    (creditSize) => 2 * CREDIT_PADDING + (quote.topicId ? topicHeight(creditSize) : 0),
+  );
+  const ink = { color: colors.text, textAlign: cardStyle.align };
   const alignSelf = cardStyle.align === 'left' ? 'flex-start' : 'center';
 
   return (
-    <CardBackground colors={colors}>
-      <ScrollView
-        key={quote.ref}
-        ref={scroll}
-        // A card can end between two lines, with no other sign that there is more.
-        persistentScrollbar
-        onContentSizeChange={() => scroll.current?.flashScrollIndicators()}
-        contentContainerStyle={[styles.content, { minHeight: steadyHeight }]}
-      >
-        {quote.topicId && (
-          <View style={[styles.topic, { alignSelf, borderColor: colors.accent }]}>
-            <Text variant="small" scale={scale} style={{ color: colors.accent }}>
-              {t(`topics.${quote.topicId}`)}
-            </Text>
-          </View>
-        )}
-        <CardText
-          quote={onToday ? { ...quote, work: undefined } : quote}
-          cardStyle={cardStyle}
-          scale={scale}
-          testIDs={onToday ? TODAY_TEST_IDS : undefined}
-        />
-        <View style={[styles.actions, { alignSelf }]}>
-          <Heart quoteRef={quote.ref} color={colors.accent} />
-          <IconButton
-            icon="export-variant"
-            label={t('share.title')}
-            color={colors.accent}
-            onPress={() => openSheet({ kind: 'share', quote })}
-          />
-          {onToday && (
-            <IconButton
-              icon="brush-variant"
-              label={t('style.title')}
-              color={colors.accent}
-              onPress={() => openSheet({ kind: 'style', quote })}
-            />
-          )}
-          <NotForMeButton quote={quote} color={colors.accent} />
+    <View style={styles.card}>
+      <View style={[styles.space, { minHeight: noticeHeight }]}>
+        <View
+          style={styles.notice}
+          onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+        >
+          {notice}
         </View>
-      </ScrollView>
-    </CardBackground>
+      </View>
+      <FadingScroll key={quote.ref} colors={colors}>
+        <View style={styles.gutters}>
+          {quote.topicId && (
+            <View style={[styles.topic, pillOn(colors), { alignSelf }]}>
+              <CreditText note size={type.creditSize} style={{ color: colors.accent }}>
+                {t(`topics.${quote.topicId}`)}
+              </CreditText>
+            </View>
+          )}
+          <QuoteText
+            font={cardStyle.fontFamily}
+            setting={type.quote}
+            testID={testIDs?.text}
+            style={ink}
+          >
+            {quote.text}
+          </QuoteText>
+          {quote.original && type.original ? (
+            <QuoteText
+              {...IN_ENGLISH}
+              font={ORIGINAL_FONT}
+              setting={type.original}
+              testID={testIDs?.original}
+              style={[ink, { marginTop: type.gap }]}
+            >
+              {quote.original}
+            </QuoteText>
+          ) : null}
+        </View>
+      </FadingScroll>
+      <View style={[styles.gutters, { marginTop: type.gap - CREDIT_PADDING / 2 }]}>
+        <CardCredit
+          author={quote.author}
+          notes={notes}
+          size={type.creditSize}
+          link={creditLink}
+          testID={testIDs?.author}
+        />
+      </View>
+      <View style={[styles.space, { minHeight: ABOVE_ACTIONS }]} />
+      <QuoteActions quote={quote} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 24, padding: 24 },
-  topic: { borderWidth: 1, borderRadius: 20, paddingHorizontal: 14, paddingVertical: 4 },
-  actions: { flexDirection: 'row', gap: 20, marginHorizontal: -10 },
+  card: { flex: 1 },
+  space: { flexGrow: 1, flexBasis: 0 },
+  notice: { position: 'absolute', top: 0, left: 0, right: 0 },
+  gutters: { paddingHorizontal: GUTTER },
+  topic: { paddingHorizontal: 14, paddingVertical: TOPIC.padding, marginBottom: TOPIC.margin },
 });

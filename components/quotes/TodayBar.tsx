@@ -1,60 +1,79 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCardStyle } from '@/hooks/useCardStyle';
+import { useDateFormats } from '@/hooks/useDateFormats';
 import { useText } from '@/hooks/useText';
+import { useTextScale } from '@/hooks/useTextScale';
+import type { LocalDate } from '@/lib/clock';
 import type { Progress } from '@/lib/picks/progress';
 import { Icon } from '../ui/Icon';
-import { usePanelStyle } from '../ui/Panel';
-import { ProgressLine } from '../ui/ProgressLine';
-import { Touchable } from '../ui/Touchable';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-/** How far the reader is through the pool, and the way to History. */
-export function TodayBar({ progress }: { progress: Progress | null }): ReactElement {
+/** At 100%: the longest date or count in any language, and the label of the way to History. */
+const DATE_WIDTH = 212;
+const LABEL_WIDTH = 84;
+/** The gutters and the icon. */
+const FIXED_WIDTH = 64;
+/** Two lines at this size fill the bar. */
+const MAX_SCALE = 1.3;
+
+type Props = { date: LocalDate; progress: Progress | null };
+
+/** The date, how far the reader is through the pool, and the way to History. */
+export function TodayBar({ date, progress }: Props): ReactElement {
   const t = useText();
-  const pill = [usePanelStyle(), styles.pill];
+  const { dateText } = useDateFormats();
+  const { colors } = useCardStyle();
+  const room = useWindowDimensions().width - FIXED_WIDTH;
+  const scale = Math.min(useTextScale(), MAX_SCALE, room / DATE_WIDTH);
+  const small = { variant: 'small', scale: 0.92 * scale, style: { color: colors.accent } } as const;
   return (
-    <View style={styles.bar}>
-      {progress && progress.seen > 0 && (
-        <View style={[pill, styles.progress]}>
-          <Text variant="small" tone="muted">
-            {t('today.progress', progress)}
-          </Text>
-          <ProgressLine
-            label={t('today.progressLabel')}
-            value={progress.seen}
-            total={progress.total}
-          />
+    <>
+      <View style={styles.day}>
+        <Text
+          role="heading"
+          variant="strong"
+          scale={0.92 * scale}
+          numberOfLines={1}
+          style={{ color: colors.text }}
+        >
+          {dateText(date)}
+        </Text>
+        {/* Its line is kept, since the count comes after the quote. */}
+        <View style={{ height: 19 * scale }}>
+          {progress && progress.seen > 0 && (
+            <Text {...small} numberOfLines={1}>
+              {t('today.seen', { seen: progress.seen, count: progress.total })}
+            </Text>
+          )}
         </View>
-      )}
-      <Touchable onPress={() => router.push('/history')}>
-        <View style={pill}>
-          <Icon name="history" size={16} />
-          <Text variant="small" tone="muted">
+      </View>
+      <Touchable
+        aria-label={t('history.title')}
+        style={styles.history}
+        onPress={() => router.push('/history')}
+      >
+        {room >= (DATE_WIDTH + LABEL_WIDTH) * scale && (
+          <Text {...small} style={[small.style, styles.label, { maxWidth: LABEL_WIDTH * scale }]}>
             {t('history.title')}
           </Text>
-        </View>
+        )}
+        <Icon name="history" size={22} color={colors.accent} />
       </Touchable>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    marginTop: -8,
-    paddingHorizontal: 16,
-    paddingBottom: 8,
-  },
-  pill: {
+  day: { flex: 1, paddingLeft: 20 },
+  history: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 6,
-    minHeight: 36,
-    paddingHorizontal: 12,
+    paddingRight: 16,
   },
-  progress: { flexGrow: 1 },
+  label: { textAlign: 'right' },
 });

@@ -1,20 +1,20 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { cardStyleOf } from '@/constants/cardStyles';
-import { useScheme } from '@/hooks/usePalette';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useCardStyle } from '@/hooks/useCardStyle';
 import { useText } from '@/hooks/useText';
 import type { Quote } from '@/lib/library/quotes';
 import { IMAGE_SIZES, type ImageShape } from '@/lib/share/shapes';
-import { useSettings } from '@/store/settings';
 import { CardBackground } from '../quotes/CardBackground';
+import { CreditText } from '../quotes/CardLines';
 import { CardText } from '../quotes/CardText';
-import { Text } from '../ui/Text';
 
 /** The image is designed as a card this wide, then scaled. */
 const DESIGN_WIDTH = 360;
 const MARGIN = 32;
+/** The band above the words holds a quotation mark, and the one below the app's name. */
+const BAND = 36;
 /** A story's top and bottom are covered by the other app's controls. */
-const CLEAR_ENDS = { story: 96, square: 48 };
+const LAYOUTS = { story: { clearEnds: 80, largest: 56 }, square: { clearEnds: 18, largest: 48 } };
 
 type Props = {
   quote: Quote;
@@ -22,52 +22,50 @@ type Props = {
   /** In points. */
   width: number;
   ref?: Ref<View>;
-  /** Called once the words are small enough to be whole. */
+  /** Called once the words are drawn, and whole. */
   onFitted?: () => void;
 };
 
 export function ShareImage({ quote, shape, width, ref, onFitted }: Props): ReactElement {
   const t = useText();
-  const cardStyle = cardStyleOf(useSettings((settings) => settings.cardStyleId));
-  const colors = cardStyle[useScheme()];
-  const [fit, setFit] = useState(1);
+  const { cardStyle, colors } = useCardStyle();
+  const { clearEnds, largest } = LAYOUTS[shape];
   const unit = width / DESIGN_WIDTH;
   const height = (width * IMAGE_SIZES[shape].height) / IMAGE_SIZES[shape].width;
-  const room = height - 2 * CLEAR_ENDS[shape] * unit;
-
-  function shrinkToFit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // Text covers an area, so its height goes with the square of its size.
-    if (layout.height > room) setFit(fit * Math.min(0.95, Math.sqrt(room / layout.height)));
-    else onFitted?.();
-  }
+  const margins = { paddingHorizontal: MARGIN * unit, paddingVertical: clearEnds * unit };
+  const ink = { color: colors.accent, textAlign: cardStyle.align };
+  const band = { height: BAND * unit };
 
   return (
     <View ref={ref} collapsable={false} testID={`share-${shape}`} style={{ width, height }}>
-      <CardBackground colors={colors} style={styles.image}>
-        <View key={fit} style={{ paddingHorizontal: MARGIN * unit }} onLayout={shrinkToFit}>
-          <CardText
-            quote={{ text: quote.text, author: quote.author }}
-            cardStyle={cardStyle}
-            scale={unit * fit}
-            creditScale={unit * Math.max(fit, 0.8)}
+      <CardBackground fullBleed colors={colors} style={margins}>
+        <View style={band}>
+          <Text
             allowFontScaling={false}
-          />
+            style={[styles.mark, ink, { fontSize: 56 * unit, lineHeight: 68 * unit }]}
+          >
+            “
+          </Text>
         </View>
-        <Text
-          variant="tiny"
+        <CardText
+          quote={quote}
+          cardStyle={cardStyle}
           scale={unit}
-          allowFontScaling={false}
-          centered
-          style={[styles.label, { color: colors.accent, bottom: (CLEAR_ENDS[shape] - 30) * unit }]}
-        >
-          {t('appName')}
-        </Text>
+          largest={largest}
+          onFitted={onFitted}
+        />
+        <View style={[band, styles.label]}>
+          <CreditText note size={9 * unit} style={ink}>
+            {t('appName')}
+          </CreditText>
+        </View>
       </CardBackground>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { justifyContent: 'center', borderRadius: 0, borderWidth: 0 },
-  label: { position: 'absolute', left: 0, right: 0 },
+  // The mark sits at the top of its line, whose empty part may hang over the words.
+  mark: { position: 'absolute', left: 0, right: 0, fontFamily: 'PlayfairDisplay_400Regular' },
+  label: { justifyContent: 'flex-end' },
 });
