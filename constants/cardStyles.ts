@@ -75,7 +75,7 @@ export const CARD_STYLES: readonly [CardStyle, ...CardStyle[]] = [
     fontFamily: 'RobotoSlab_400Regular',
     align: 'center',
     light: colors('#FFEE9E', '#F7C548', '#332300', '#5A3D00'),
-    dark: colors('#1A0E02', '#6B3A00', '#FFE9A8', '#FFC53D'),
+    dark: colors('#140900', '#753500', '#FFE08A', '#FFC53D'),
   },
   {
     id: 9,

@@ -18,9 +18,8 @@ type Props = {
   largest?: number;
   /** Called once the words are drawn, and whole. */
   onFitted?: () => void;
-  /** Unused: the words are always whole, and never follow the system's size. */
+  /** Unused: the words are always whole. */
   maxLines?: number;
-  allowFontScaling?: false;
 };
 
 /** A quote and its author, sized to fill the box that they are in: for previews and images. */

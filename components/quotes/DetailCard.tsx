@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useCardStyle } from '@/hooks/useCardStyle';
 import { useCredits } from '@/hooks/useCredits';
 import { useText } from '@/hooks/useText';
-import { useTextScale } from '@/hooks/useTextScale';
 import { workTitle, type Credits } from '@/lib/library/credits';
 import { lifeYears } from '@/lib/library/lifeYears';
 import { LIBRARY, type Quote } from '@/lib/library/quotes';
@@ -20,7 +19,6 @@ const MARGIN = 24;
 function DetailBar(): ReactElement {
   const t = useText();
   const color = useCardStyle().colors.text;
-  const scale = Math.min(useTextScale(), 1.45);
   return (
     <>
       <IconButton
@@ -30,7 +28,7 @@ function DetailBar(): ReactElement {
         style={{ marginLeft: 4 }}
         onPress={goBack}
       />
-      <Text role="heading" variant="strong" scale={scale} style={{ color }}>
+      <Text role="heading" variant="strong" maxScale={1.45} style={{ color }}>
         {t('quote.title')}
       </Text>
     </>

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCardStyle } from '@/hooks/useCardStyle';
 import { useText } from '@/hooks/useText';
-import { useTextScale } from '@/hooks/useTextScale';
 import { removeOwnQuote } from '@/store/ownQuotes';
 import { goBack } from '../layout/Screen';
 import { Dialog } from '../ui/Dialog';
@@ -20,7 +19,6 @@ type Props = { id: string; onDeleting: () => void };
 export function OwnQuoteActions({ id, onDeleting }: Props): ReactElement {
   const t = useText();
   const { colors } = useCardStyle();
-  const scale = Math.min(useTextScale(), MAX_SCALE);
   const [confirming, setConfirming] = useState(false);
 
   async function remove(): Promise<void> {
@@ -31,7 +29,7 @@ export function OwnQuoteActions({ id, onDeleting }: Props): ReactElement {
 
   const button = (label: string, onPress: () => void): ReactElement => (
     <Touchable style={[styles.button, pillOn(colors)]} onPress={onPress}>
-      <Text variant="strong" scale={scale} centered style={{ color: colors.text }}>
+      <Text variant="strong" maxScale={MAX_SCALE} centered style={{ color: colors.text }}>
         {label}
       </Text>
     </Touchable>

@@ -14,7 +14,7 @@ import { FadingScroll } from './FadingScroll';
 import { ACTIONS_HEIGHT, pillOn, QuoteActions } from './QuoteActions';
 
 const GUTTER = 24;
-const TOPIC = { padding: 3, margin: 16 };
+const TOPIC = { padding: 3, above: 4, below: 14, largest: 15 };
 const ABOVE_ACTIONS = 4;
 /** For a screen reader, on a phone and in a browser. */
 const IN_ENGLISH = { accessibilityLanguage: 'en', lang: 'en' };
@@ -31,8 +31,10 @@ type Props = {
   testIDs?: { text: string; original: string; author: string };
 };
 
-const topicHeight = (size: number): number =>
-  size * CREDIT.lineHeight + 2 * (TOPIC.padding + 1) + TOPIC.margin;
+const topicSize = (creditSize: number): number => Math.min(creditSize, TOPIC.largest);
+
+const topicHeight = (creditSize: number): number =>
+  topicSize(creditSize) * CREDIT.lineHeight + 2 * (TOPIC.padding + 1) + TOPIC.above + TOPIC.below;
 
 /** A quote on a CardScreen. Its author and actions stay in view; words that do not fit scroll. */
 export function ReadingCard({
@@ -79,7 +81,7 @@ export function ReadingCard({
         <View style={styles.gutters}>
           {quote.topicId && (
             <View style={[styles.topic, pillOn(colors), { alignSelf }]}>
-              <CreditText note size={type.creditSize} style={{ color: colors.accent }}>
+              <CreditText note size={topicSize(type.creditSize)} style={{ color: colors.accent }}>
                 {t(`topics.${quote.topicId}`)}
               </CreditText>
             </View>
@@ -125,5 +127,10 @@ const styles = StyleSheet.create({
   space: { flexGrow: 1, flexBasis: 0 },
   notice: { position: 'absolute', top: 0, left: 0, right: 0 },
   gutters: { paddingHorizontal: GUTTER },
-  topic: { paddingHorizontal: 14, paddingVertical: TOPIC.padding, marginBottom: TOPIC.margin },
+  topic: {
+    paddingHorizontal: 14,
+    paddingVertical: TOPIC.padding,
+    marginTop: TOPIC.above,
+    marginBottom: TOPIC.below,
+  },
 });

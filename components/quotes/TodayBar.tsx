@@ -12,10 +12,10 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** At 100%: the longest date or count in any language, and the label of the way to History. */
-const DATE_WIDTH = 212;
+const DATE_WIDTH = 208;
 const LABEL_WIDTH = 84;
 /** The gutters and the icon. */
-const FIXED_WIDTH = 64;
+const FIXED_WIDTH = 68;
 /** Two lines at this size fill the bar. */
 const MAX_SCALE = 1.3;
 
@@ -67,7 +67,7 @@ export function TodayBar({ date, progress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 1, paddingLeft: 20 },
+  day: { flex: 1, paddingLeft: 24 },
   history: {
     flexDirection: 'row',
     alignItems: 'center',

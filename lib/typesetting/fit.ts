@@ -21,8 +21,8 @@ export const CREDIT = { size: 13, lineHeight: 1.5, tracking: 1.2 / 13 };
 
 /** Each size at 100%, with the longest text that may have it, in ems (about two letters each). */
 const STEPS = [
-  { size: 38, upTo: 13 },
-  { size: 32, upTo: 21 },
+  { size: 38, upTo: 14 },
+  { size: 32, upTo: 22 },
   { size: 28, upTo: 32 },
   { size: 24, upTo: Infinity },
   { size: 21, upTo: Infinity },
@@ -35,6 +35,8 @@ const LARGE_TEXT = 1.45;
 /** How much of the reader's enlargement a quote takes. Large type takes less, to stay whole. */
 const GROWTHS = [1, 0.75, 0.5];
 const LEAST_GROWTH = 0.5;
+/** Type this large is only for a quote that stays whole when it is enlarged. */
+const ROOMY_TYPE = 24;
 /** Type this small is enlarged in full, even if it then scrolls. */
 const SMALL_TYPE = 18;
 /** A word's width is estimated, so it must fit with this to spare. */
@@ -130,11 +132,12 @@ export function fitToScreen(
   const keepsWords = (size: number, growth: number): boolean =>
     hopeless || enlarge(size, LARGE_TEXT, growth) <= quote.wholeUpTo;
 
+  const suits = (size: number): boolean =>
+    keepsWords(size, LEAST_GROWTH) &&
+    isWhole(size >= ROOMY_TYPE ? typeAt(size, LARGE_TEXT, LEAST_GROWTH) : typeAt(size, 1, 1));
+
   const step =
-    STEPS.find(
-      ({ size, upTo }) =>
-        quote.length <= upTo && keepsWords(size, LEAST_GROWTH) && isWhole(typeAt(size, 1, 1)),
-    )?.size ?? SMALLEST_STEP;
+    STEPS.find(({ size, upTo }) => quote.length <= upTo && suits(size))?.size ?? SMALLEST_STEP;
   const growth =
     GROWTHS.find(
       (part) =>
