@@ -1,14 +1,9 @@
-// Draws assets/images in Chromium: run it after changing the mark or the default card style.
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
+// Draws assets/images in Chromium: run it after changing the mark, the default card style or
+// the widget's layout.
+import { writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { launchOptions } from '../e2e/support/chromium.mjs';
-
-const require = createRequire(import.meta.url);
-const playfair = readFileSync(
-  require.resolve('@expo-google-fonts/playfair-display/400Regular/PlayfairDisplay_400Regular.ttf'),
-  'base64',
-);
+import { drawPickerImage, HOME_SIZES } from './widget-page.mjs';
 
 /** An opening quotation mark rising like the sun. `margin` is the empty border around it. */
 const mark = (color, margin) => `
@@ -19,28 +14,18 @@ const mark = (color, margin) => `
       stroke="${color}" stroke-width="4" stroke-linecap="round" />
   </svg>`;
 
-const widget = (fontSize) => `
-  <div style="height:100%;box-sizing:border-box;padding:28px;border-radius:40px;display:grid;gap:14px;
-    place-content:center;text-align:center;color:#E8E0D0;background:linear-gradient(135deg,#1C1A18,#141210);
-    font:${fontSize}px/1.35 Playfair">
-    Not knowing when the dawn will come I open every door.
-    <span style="font-size:22px;color:#B8975A">Emily Dickinson</span>
-  </div>`;
-
 const IMAGES = [
   ['icon', 1024, 1024, `<div style="height:100%;background:#0D0D0D">${mark('#C4A35A', 22)}</div>`],
   ['mark', 1024, 1024, mark('#B8975A', 50)],
   ['notification', 96, 96, mark('#FFFFFF', 2)],
-  ['widget-small', 320, 320, widget(28)],
-  ['widget-medium', 680, 320, widget(32)],
 ];
 
 const browser = await chromium.launch(launchOptions);
 for (const [name, width, height, body] of IMAGES) {
   const page = await browser.newPage({ viewport: { width, height } });
-  await page.setContent(`<style>@font-face{font-family:Playfair;src:url(data:font/ttf;base64,${playfair})}
-    html,body{margin:0;height:100%}svg{display:block}</style>${body}`);
-  await page.evaluate('document.fonts.ready');
+  await page.setContent(`<style>html,body{margin:0;height:100%}svg{display:block}</style>${body}`);
   await page.screenshot({ path: `assets/images/${name}.png`, omitBackground: name !== 'icon' });
 }
+for (const size of HOME_SIZES)
+  writeFileSync(`assets/images/widget-${size}.png`, await drawPickerImage(browser, size));
 await browser.close();

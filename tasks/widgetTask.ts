@@ -1,37 +1,38 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 import { now } from '@/lib/clock';
-import { ENGLISH_PACK } from '@/lib/library/languagePack';
+import { loadLanguagePack } from '@/lib/library/languagePack';
 import { refresh } from '@/lib/refresh';
 import { rearmAtNextRefresh } from '@/lib/reminders/sync';
-import { report } from '@/lib/report';
 import { defaultSettings } from '@/lib/settings';
 import { widgetFace } from '@/lib/widget/face';
-import { drawAndroidWidget } from '@/widgets/android/drawing';
+import { isShowing, noteRemoved, show } from '@/widgets/android/homeScreen';
 import { readTimeline } from '@/widgets/android/storage';
-import { faceOn, type Timeline } from '@/widgets/timeline';
+import { faceOn, type WidgetFace } from '@/widgets/timeline';
 
-function storedTimeline(): Timeline {
-  try {
-    return readTimeline();
-  } catch (error) {
-    report(error);
-    return [];
-  }
+/** The timeline's own, in the reader's style; failing that, one in the device's language. */
+async function invitation(): Promise<WidgetFace> {
+  const settings = defaultSettings();
+  return (
+    readTimeline().at(-1)?.face ??
+    widgetFace(undefined, settings, (await loadLanguagePack(settings.language)).t)
+  );
 }
 
-/**
- * Draws from the stored timeline first, so that the widget is right even if the database fails.
- * The refresh then draws again if it changes anything.
- */
-export async function runWidgetTask({
-  widgetInfo,
-  renderWidget,
-}: WidgetTaskHandlerProps): Promise<void> {
-  if (widgetInfo.widgetName) {
-    const face =
-      faceOn(now().date, storedTimeline()) ??
-      widgetFace(undefined, defaultSettings(), ENGLISH_PACK.t);
-    renderWidget(drawAndroidWidget(face, widgetInfo));
+/** Draws from the stored timeline first, so that the widget is right even if the database fails. */
+async function drawAndRefresh({ widgetInfo, renderWidget }: WidgetTaskHandlerProps): Promise<void> {
+  const stored = faceOn(now().date, readTimeline());
+  if (stored) renderWidget(show(stored, widgetInfo));
+  await refresh();
+  const face = faceOn(now().date, readTimeline()) ?? (await invitation());
+  if (!isShowing(face, widgetInfo)) renderWidget(show(face, widgetInfo));
+}
+
+/** Every action runs the refresh, which is also what counts the days that the widget has shown. */
+export async function runWidgetTask(task: WidgetTaskHandlerProps): Promise<void> {
+  if (task.widgetInfo.widgetName) {
+    const isRemoved = task.widgetAction === 'WIDGET_DELETED';
+    noteRemoved(task.widgetInfo, isRemoved);
+    if (!isRemoved) return drawAndRefresh(task);
   } else {
     // Started by the daily job or a system event, after which alarms may have been lost.
     rearmAtNextRefresh();

@@ -1,4 +1,5 @@
 import { requireNativeModule, requireOptionalNativeModule } from 'expo';
+import { iosEntries } from './ios/entries';
 import type { WidgetHost } from './timeline';
 
 export const widgetHost: WidgetHost = {
@@ -9,11 +10,9 @@ export const widgetHost: WidgetHost = {
   isPlaced: () =>
     requireNativeModule<{ isWidgetPlaced(): Promise<boolean> }>('Housekeeping').isWidgetPlaced(),
 
-  async publish(timeline) {
+  async publish(timeline, today) {
     // Imported late: the library throws where its native module is missing.
     const { iosWidget } = await import('./ios/widget');
-    iosWidget.updateTimeline(
-      timeline.map(({ startsAt, face }) => ({ date: new Date(startsAt), props: face })),
-    );
+    iosWidget.updateTimeline(iosEntries(timeline, today));
   },
 };

@@ -3,12 +3,15 @@ import english from '@/data/strings/en.json';
 import { captureReports, draft, onboard, startProcess } from '../support/app';
 import { DAY, device, setClock } from '../support/device';
 import { query } from '../support/sqlite';
-import { faceOf, LOOKS, SAMPLES } from '../support/widgetSamples';
+import { faceOf, firstReleaseEntry, LOOKS, SAMPLES } from '../support/widgetSamples';
 
 const SMALL = { widgetName: 'DailyQuoteSmall', widgetId: 1, width: 150, height: 150 };
 const MEDIUM = { widgetName: 'DailyQuoteMedium', widgetId: 2, width: 320, height: 150 };
+const LARGE = { widgetName: 'DailyQuoteLarge', widgetId: 3, width: 320, height: 330 };
 const SQUAT = { ...SMALL, width: 110, height: 110 };
 const UNSIZED = { ...SMALL, width: 0, height: 0 };
+
+const TIMELINE_FILE = 'file:///documents/widget-timeline.json';
 
 const textsOn = ({ widgetId }) =>
   device.drawn.get(widgetId).light.children.map(({ props }) => props.text);
@@ -27,38 +30,66 @@ function inNewProcess(widget, action) {
   return headlessTask()(widget, action);
 }
 
-test('every style, size, scheme and sample builds a tree in which the author stays in view', () => {
+/** The ids of the widgets drawn, and the files written, from now on. */
+function watch() {
+  const [draws, writes] = [jest.spyOn(device.drawn, 'set'), jest.spyOn(device.files, 'set')];
+  return {
+    draws: () => draws.mock.calls.map(([id]) => id),
+    texts: () => draws.mock.calls.map(([, { light }]) => light.children[0].props.text),
+    files: () => writes.mock.calls.map(([uri]) => uri),
+  };
+}
+
+/** As a real full disk does, it empties the file before it refuses the rest. */
+function fillDiskForFiles() {
+  device.files.set = (uri) => {
+    Map.prototype.set.call(device.files, uri, '');
+    throw new Error('No space left on device');
+  };
+}
+
+test('every style, size, scheme and sample builds the tree that its layout describes', () => {
   startProcess();
   const { buildWidgetTree } = require('react-native-android-widget/src/api/build-widget-tree');
   const { drawAndroidWidget } = require('@/widgets/android/drawing');
+  const { layOutFace } = require('@/widgets/layout');
   for (const { style, scheme } of LOOKS) {
-    for (const size of [SMALL, MEDIUM, SQUAT]) {
+    for (const size of [SMALL, MEDIUM, LARGE, SQUAT]) {
       for (const [name, quote] of Object.entries(SAMPLES)) {
-        const { props, children } = buildWidgetTree(
-          drawAndroidWidget(faceOf(quote, style), size)[scheme],
-        );
-        const [text, author] = children.map((child) => child.props);
+        const face = faceOf(quote, style);
+        const { props, children } = buildWidgetTree(drawAndroidWidget(face, size)[scheme]);
+        const { paddingX, paddingY, blocks } = layOutFace(face, size);
+        const { from, to, text, accent } = style[scheme];
         expect(props).toMatchObject({
-          backgroundGradient: { from: style[scheme].from, to: style[scheme].to },
+          backgroundGradient: { from, to },
+          padding: { left: paddingX, right: paddingX, top: paddingY, bottom: paddingY },
           clickAction: 'OPEN_URI',
           clickActionData: { uri: 'dailyquotes://today' },
           accessibilityLabel: `${quote.text} — ${quote.author}`,
         });
-        expect(text).toMatchObject({
-          text: quote.text,
-          color: style[scheme].text,
-          truncate: 'END',
-          allowFontScaling: false,
-        });
-        expect(text.fontFamily).toBe(
-          ['short', 'long'].includes(name) ? style.fontFamily : undefined,
+        const shown = [
+          [quote.text, text],
+          [size === LARGE && quote.original, text],
+          [quote.author, accent],
+          [size === LARGE && quote.work, accent],
+        ].filter(([words]) => words);
+        expect(children.map((child) => child.props)).toMatchObject(
+          shown.map(([words, color], at) => ({
+            text: words,
+            color,
+            textAlign: style.align,
+            truncate: 'END',
+            allowFontScaling: false,
+            fontSize: blocks[at].fontSize,
+            lineHeight: blocks[at].lineHeight,
+            maxLines: blocks[at].maxLines,
+            padding: { bottom: blocks[at].gapBelow },
+          })),
         );
-        expect(author).toMatchObject({ text: quote.author, maxLines: 1 });
-        expect(text.maxLines).toBeGreaterThanOrEqual(2);
-        const authorHeight = author.margin.top + author.fontSize * 1.6;
-        expect(
-          text.maxLines * text.lineHeight + authorHeight + 2 * props.padding.top,
-        ).toBeLessThanOrEqual(size.height);
+        const isLatin = ['short', 'own'].includes(name);
+        const fontOf = (words) => children.find((one) => one.props.text === words).props.fontFamily;
+        expect(fontOf(quote.text)).toBe(isLatin ? style.fontFamily : undefined);
+        expect(fontOf(quote.author)).toBe(isLatin ? 'Inter_600SemiBold' : undefined);
       }
     }
   }
@@ -92,19 +123,20 @@ test('Widget: after a reboot 40 days on, with the process dead, the quote is dra
   device.widgets = [MEDIUM];
   await onboard();
   device.time += 40 * DAY;
+  const seen = watch();
   await inNewProcess(MEDIUM);
-  const [text] = textsOn(MEDIUM);
+  const texts = seen.texts();
   const app = startProcess();
   await app.open();
-  expect(text).toBe(app.quoteOn().text);
+  expect(texts).toEqual([app.quoteOn().text]);
 });
 
 test('Widget: at 0×0, 500 characters get a sensible size, an ellipsis and the author', async () => {
   const app = await onboard({ library: {} });
-  await app.did(app.saveOwnQuote('a', draft(SAMPLES.long.text)));
+  await app.did(app.saveOwnQuote('a', draft(SAMPLES.own.text)));
   await headlessTask()(UNSIZED, 'WIDGET_ADDED');
   const [text, author] = device.drawn.get(1).light.children.map(({ props }) => props);
-  expect(text).toMatchObject({ maxLines: 4, fontSize: 14, truncate: 'END' });
+  expect(text).toMatchObject({ maxLines: 6, fontSize: 13, truncate: 'END' });
   expect(author.text).toBe('Me');
 });
 
@@ -138,20 +170,193 @@ test('with no quote for the date, the invitation shows and never an old quote', 
   expect(textsOn(SMALL)).toEqual([english.widget.invitation]);
 });
 
-test('a change of language, theme or widget style reaches both sizes at once', async () => {
-  device.widgets = [SMALL, MEDIUM];
+test('a change of language, theme or widget style reaches every size at once', async () => {
+  device.widgets = [SMALL, MEDIUM, LARGE];
   const app = await onboard();
   await app.did(
     app.changeSettings({ language: 'ja', theme: 'dark', widgetStyleId: 7, textScale: 1.45 }),
   );
   for (const [widget, fontSize] of [
-    [SMALL, 14],
-    [MEDIUM, 16],
+    [SMALL, 13],
+    [MEDIUM, 15],
+    [LARGE, 20],
   ]) {
     const { props, children } = device.drawn.get(widget.widgetId).light;
     expect(props.backgroundGradient.from).toBe(cardStyleOf(7).dark.from);
     expect(children[0].props).toMatchObject({ text: app.quoteOn().text, fontSize });
   }
+});
+
+test.each(['light', 'dark'])('the %s theme holds whichever the system is in', async (theme) => {
+  device.widgets = [SMALL];
+  await onboard({ theme, widgetStyleId: 3 });
+  for (const { props } of Object.values(device.drawn.get(SMALL.widgetId)))
+    expect(props.backgroundGradient.from).toBe(cardStyleOf(3)[theme].from);
+});
+
+test('the large widget adds the English line, and the work in the reader’s language', async () => {
+  device.widgets = [LARGE];
+  const app = await onboard({ language: 'de', library: { hope: 1 } });
+  const [id, text] = ['hope-0', 'Ein Zitat'];
+  Object.assign(app.LIBRARY.get(`lib:${id}`), {
+    original: { language: 'de', text },
+    work: 'Poems',
+  });
+  require('@/data/works/de.json').Poems = 'Gedichte';
+  await app.did(app.changeSettings({ widgetStyleId: 2 }));
+  expect(textsOn(LARGE)).toEqual([text, `Quote ${id}`, 'An author', 'Gedichte']);
+});
+
+test('Widget: a tick with nothing to change draws once, writes nothing and sets no alarm', async () => {
+  device.widgets = [SMALL, MEDIUM];
+  const app = await onboard();
+  await app.did(app.addReminder('23:00'));
+  const [seen, writes, pending] = [watch(), device.writes, [...device.pending.values()]];
+  await inNewProcess(SMALL);
+  expect([seen.draws(), seen.files(), device.writes]).toEqual([[SMALL.widgetId], [], writes]);
+  expect(pending.length).toBeGreaterThan(0);
+  [...device.pending.values()].forEach((alarm, at) => expect(alarm).toBe(pending[at]));
+});
+
+test('a tick after midnight draws its own widget once, and turns the others too', async () => {
+  device.widgets = [SMALL, MEDIUM];
+  const { text } = (await onboard()).quoteOn('2027-03-02');
+  device.time += DAY;
+  const seen = watch();
+  await inNewProcess(SMALL);
+  expect(seen.draws()).toEqual([SMALL.widgetId, MEDIUM.widgetId]);
+  expect(seen.texts()).toEqual([text, text]);
+});
+
+test('a launch draws every widget again, as after a force stop, and writes no file', async () => {
+  device.widgets = [SMALL, MEDIUM];
+  await onboard();
+  const seen = watch();
+  await startProcess().open();
+  expect([seen.draws(), seen.files()]).toEqual([[SMALL.widgetId, MEDIUM.widgetId], []]);
+});
+
+test('a widget that is resized is drawn for its new room', async () => {
+  device.widgets = [SMALL];
+  await onboard();
+  await headlessTask()({ ...SMALL, width: 320, height: 330 }, 'WIDGET_RESIZED');
+  expect(device.drawn.get(1).light.children[0].props.fontSize).toBe(20);
+});
+
+test('Widget: after a flight west it is yesterday’s date again, and that quote is drawn', async () => {
+  setClock('2027-03-01T01:00Z', 'Asia/Tokyo');
+  device.widgets = [SMALL];
+  const { text } = (await onboard()).quoteOn('2027-03-01');
+  setClock('2027-03-02T01:00Z');
+  await inNewProcess(SMALL);
+  device.zone = 'Pacific/Honolulu';
+  const seen = watch();
+  const task = inNewProcess(SMALL);
+  expect(seen.texts()).toEqual([text]);
+  await task;
+  expect(seen.texts()).toEqual([text]);
+});
+
+test('Seen: days count from when a widget is added until it is removed', async () => {
+  const app = await onboard();
+  const run = headlessTask();
+  device.time += 2 * DAY;
+  device.widgets = [SMALL];
+  await run(SMALL, 'WIDGET_ADDED');
+  expect(app.refreshState.getState().widgetPlaced).toBe(true);
+  device.time += DAY;
+  await run(SMALL);
+  // The system still lists it.
+  await run(SMALL, 'WIDGET_DELETED');
+  expect(app.refreshState.getState().widgetPlaced).toBe(false);
+  device.time += 3 * DAY;
+  await app.open();
+  expect(app.history()).toEqual(['2027-03-04', '2027-03-03', '2027-03-01']);
+  await run(SMALL, 'WIDGET_ADDED');
+  expect(app.refreshState.getState().widgetPlaced).toBe(true);
+});
+
+test('Storage: when the timeline cannot be written, the widget still draws the right quote', async () => {
+  const reports = captureReports();
+  device.widgets = [SMALL];
+  const app = await onboard();
+  const stored = device.files.get(TIMELINE_FILE);
+  fillDiskForFiles();
+  await app.did(app.changeSettings({ language: 'de' }));
+  const seen = watch();
+  await headlessTask()(SMALL);
+  expect(seen.texts()).toEqual([app.quoteOn().text]);
+  expect(device.files.get(TIMELINE_FILE)).toBe(stored);
+  expect(reports()).toContain('Error');
+
+  device.time += DAY;
+  await inNewProcess(SMALL);
+  expect(textsOn(SMALL)[0]).toBe(app.quoteOn('2027-03-02').text);
+});
+
+test('a timeline that could not be written is written at the next refresh', async () => {
+  captureReports();
+  const app = await onboard();
+  fillDiskForFiles();
+  await app.did(app.changeSettings({ language: 'de' }));
+  delete device.files.set;
+  await app.refresh();
+  expect(JSON.parse(device.files.get(TIMELINE_FILE))[0].face.text).toBe(app.quoteOn().text);
+});
+
+test('a launcher that fails does not keep the timeline from being stored', async () => {
+  captureReports();
+  const app = await onboard();
+  require('react-native').NativeModules.AndroidWidget.getWidgetInfo = () =>
+    Promise.reject(new Error());
+  await app.did(app.changeSettings({ language: 'de' }));
+  expect(JSON.parse(device.files.get(TIMELINE_FILE))[0].face.text).toBe(app.quoteOn().text);
+});
+
+test('a timeline stored by release 1.0.0 is drawn in every size, then replaced', async () => {
+  device.widgets = [SMALL, MEDIUM, LARGE];
+  const { text } = (await onboard()).quoteOn();
+  const seen = watch();
+  for (const widget of device.widgets) {
+    device.files.set(TIMELINE_FILE, JSON.stringify([firstReleaseEntry('2027-03-01', 'Old')]));
+    const task = inNewProcess(widget);
+    expect(seen.texts().at(-1)).toBe('Old');
+    await task;
+    expect(textsOn(widget)[0]).toBe(text);
+  }
+});
+
+test('with the database unreadable, a date past the timeline gets the invitation', async () => {
+  captureReports();
+  await onboard({ language: 'de' });
+  const unreadable = () => {
+    startProcess();
+    jest.spyOn(require('expo-sqlite'), 'openDatabaseAsync').mockRejectedValue(new Error());
+    return headlessTask()(SMALL);
+  };
+  device.time += 40 * DAY;
+  await unreadable();
+  expect(textsOn(SMALL)).toEqual([require('@/data/strings/de.json').widget.invitation]);
+  device.files.clear();
+  device.locales = ['fr-FR'];
+  await unreadable();
+  expect(textsOn(SMALL)).toEqual([require('@/data/strings/fr.json').widget.invitation]);
+});
+
+test('Add widget opens the launcher’s prompt for that size, and tells when there is none', async () => {
+  captureReports();
+  startProcess();
+  const prompt = jest.fn().mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+  require('react-native').NativeModules.AndroidWidget.requestPinWidget = prompt;
+  const { promptToAddWidget, WIDGET_STEPS } = require('@/lib/widget/add');
+  expect([await promptToAddWidget('large'), await promptToAddWidget('small')]).toEqual([
+    true,
+    false,
+  ]);
+  expect(prompt.mock.calls).toEqual([['DailyQuoteLarge'], ['DailyQuoteSmall']]);
+  prompt.mockRejectedValue(new Error());
+  expect(await promptToAddWidget('small')).toBe(false);
+  expect(WIDGET_STEPS).toBe('widget.helpAndroid');
 });
 
 test('with the database full, the widget still turns over from its stored timeline', async () => {
@@ -162,14 +367,19 @@ test('with the database full, the widget still turns over from its stored timeli
   expect(textsOn(SMALL)[0]).toBe(text);
 });
 
-test('a timeline file that was cut short is written again', async () => {
-  captureReports();
-  device.widgets = [SMALL];
-  const { text } = (await onboard()).quoteOn();
-  device.files.forEach((contents, uri) => device.files.set(uri, contents.slice(0, 50)));
-  await inNewProcess(SMALL);
-  expect(textsOn(SMALL)[0]).toBe(text);
-});
+test.each(['[{"date":"2027', '{}'])(
+  'a timeline file that holds %s is written again',
+  async (damaged) => {
+    device.widgets = [SMALL];
+    const { text } = (await onboard()).quoteOn();
+    const stored = device.files.get(TIMELINE_FILE);
+    device.files.set(TIMELINE_FILE, damaged);
+    const seen = watch();
+    await inNewProcess(SMALL);
+    expect(seen.texts()).toEqual([text]);
+    expect(device.files.get(TIMELINE_FILE)).toBe(stored);
+  },
+);
 
 test('with no widget placed, the midnight task still moves the reminders to a new zone', async () => {
   const app = await onboard();
@@ -178,6 +388,15 @@ test('with no widget placed, the midnight task still moves the reminders to a ne
   await inNewProcess({});
   expect([...device.pending.values()][0].trigger.date).toEqual(new Date('2027-03-01T14:00Z'));
   expect(device.drawn.size).toBe(0);
+});
+
+test('the task with no widget sets every alarm again, since a system event may have lost them', async () => {
+  const app = await onboard();
+  await app.did(app.addReminder('23:00'));
+  const before = new Map(device.pending);
+  await inNewProcess({});
+  expect([...device.pending.keys()]).toEqual([...before.keys()]);
+  device.pending.forEach((alarm, id) => expect(alarm).not.toBe(before.get(id)));
 });
 
 test('the midnight task keeps the notification channel’s name in the reader’s language', async () => {

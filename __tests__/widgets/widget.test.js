@@ -2,91 +2,259 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { createContext, runInContext } from 'node:vm';
+import { CARD_STYLES } from '@/constants/cardStyles';
 import { TYPEFACES } from '@/constants/typography';
 import english from '@/data/strings/en.json';
-import { onboard, startProcess } from '../support/app';
-import { daysAfter, device, setClock, wallClock } from '../support/device';
-import { faceOf, LOOKS, SAMPLES } from '../support/widgetSamples';
+import { captureReports, draft, onboard, startProcess } from '../support/app';
+import { DAY, daysAfter, device, setClock, wallClock } from '../support/device';
+import { faceOf, firstReleaseEntry, LOOKS, SAMPLES } from '../support/widgetSamples';
+
+const LIBRARY = dirname(require.resolve('expo-widgets/package.json'));
+const BUNDLE = join(LIBRARY, 'bundle/build/ExpoWidgets.bundle');
+const TEXT_SIZES = { systemSmall: 13, systemMedium: 15, systemLarge: 20 };
+const LOCK_SCREEN = {
+  widgetFamily: 'accessoryRectangular',
+  widgetRenderingMode: 'vibrant',
+  showsContainerBackground: false,
+};
 
 const runtime = createContext({});
 
 // The very bundle that expo-widgets puts in the WidgetKit extension.
 beforeAll(() => {
-  const library = dirname(require.resolve('expo-widgets/package.json'));
   const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1' };
   execFileSync(
     process.execPath,
-    [join(library, 'scripts/build-bundle.mjs'), join(__dirname, '../..')],
+    [join(LIBRARY, 'scripts/build-bundle.mjs'), join(__dirname, '../..')],
     { env, stdio: 'pipe' },
   );
-  runInContext(readFileSync(join(library, 'bundle/build/ExpoWidgets.bundle'), 'utf8'), runtime);
+  runInContext(readFileSync(BUNDLE, 'utf8'), runtime);
 });
 
-function render(props, environment) {
-  runInContext(`__expoWidgetLayout = (${device.iosWidget.layout})`, runtime);
+function renderScript(props, environment) {
   const full = {
     widgetFamily: 'systemSmall',
     colorScheme: 'light',
+    widgetRenderingMode: 'fullColor',
+    showsContainerBackground: true,
     widgetContentMargins: {},
     ...environment,
   };
-  const root = JSON.parse(
-    runInContext(
-      `JSON.stringify(__expoWidgetRender(${JSON.stringify(props)}, ${JSON.stringify(full)}))`,
-      runtime,
-    ),
-  );
-  const flatten = (node) => ({
-    text: node.props.text,
-    ...Object.fromEntries(node.props.modifiers.map((modifier) => [modifier.$type, modifier])),
-  });
-  return [root, ...root.props.children.filter(Boolean)].map(flatten);
+  return `__expoWidgetLayout = (${device.iosWidget.layout});
+    JSON.stringify(__expoWidgetRender(${JSON.stringify(props)}, ${JSON.stringify(full)}))`;
+}
+
+/** The root, then each text from top to bottom, with its modifiers by name. */
+function viewsOf(json) {
+  const flatten = ({ props }, inherited) => {
+    const own = Object.fromEntries(props.modifiers.map((modifier) => [modifier.$type, modifier]));
+    const view = { text: props.text, layoutPriority: inherited, ...own };
+    const children = [props.children ?? []].flat().filter(Boolean);
+    return [view, ...children.flatMap((child) => flatten(child, view.layoutPriority))];
+  };
+  return flatten(JSON.parse(json)).filter(({ text }, at) => at === 0 || text);
+}
+
+const render = (props, environment) =>
+  viewsOf(runInContext(renderScript(props, environment), runtime));
+
+/** What the entry draws in an extension whose clock is in that zone. */
+function textInZone({ props, timestamp }, TZ) {
+  const input = `${readFileSync(BUNDLE, 'utf8')};${renderScript(props, { timestamp })}`;
+  const run = `vm.runInNewContext(fs.readFileSync(0, 'utf8'))`;
+  return viewsOf(execFileSync(process.execPath, ['-p', run], { input, env: { TZ } }))[1].text;
+}
+
+function propsOf(quote, style, theme) {
+  const entry = { date: '2027-03-01', startsAt: 0, face: faceOf(quote, style, theme) };
+  return require('@/widgets/ios/entries').iosEntries([entry], entry)[0].props;
 }
 
 const entryAt = (instant) =>
   device.iosWidget.entries.findLast(({ timestamp }) => timestamp <= instant);
+const textsOf = (views) => views.slice(1).map(({ text }) => text);
+const colorOf = (view) => view.foregroundStyle.style.color;
 
 test('every style, size, scheme and sample renders in the extension’s runtime', async () => {
   await onboard();
   for (const { style, scheme } of LOOKS) {
-    for (const widgetFamily of ['systemSmall', 'systemMedium']) {
+    for (const [widgetFamily, size] of Object.entries(TEXT_SIZES)) {
       for (const quote of Object.values(SAMPLES)) {
-        const [root, text, author] = render(faceOf(quote, style), {
-          widgetFamily,
-          colorScheme: scheme,
-        });
+        const views = render(propsOf(quote, style), { widgetFamily, colorScheme: scheme });
+        const [root, text] = views;
+        const author = views.find((view) => view.text === quote.author);
+        const isLarge = widgetFamily === 'systemLarge';
+        expect(textsOf(views)).toEqual(
+          [quote.text, isLarge && quote.original, quote.author, isLarge && quote.work].filter(
+            Boolean,
+          ),
+        );
         expect(root).toMatchObject({
           containerBackground: {
             style: { colors: [style[scheme].from, style[scheme].to] },
             container: 'widget',
           },
           widgetURL: { url: 'dailyquotes://today' },
-          accessibilityLabel: { label: `${quote.text} — ${quote.author}` },
         });
+        expect(root.padding.horizontal).toBeGreaterThanOrEqual(12);
+        const { design, bold, italic } = TYPEFACES[style.fontFamily];
+        const isLatin = !quote.original;
         expect(text).toMatchObject({
-          text: quote.text,
-          font: {
-            design: TYPEFACES[style.fontFamily].design,
-            size: widgetFamily === 'systemSmall' ? 14 : 16,
-          },
-          foregroundStyle: { style: { color: style[scheme].text } },
+          font: { design, size, weight: bold && isLatin ? 'semibold' : 'regular' },
+          multilineTextAlignment: { alignment: style.align === 'left' ? 'leading' : 'center' },
           truncationMode: { mode: 'tail' },
         });
-        expect(author).toMatchObject({
-          text: quote.author,
-          layoutPriority: { priority: 1 },
-          lineLimit: { limit: 1 },
-        });
+        expect('italic' in text).toBe(Boolean(italic && isLatin));
+        expect([text, author].map(colorOf)).toEqual([style[scheme].text, style[scheme].accent]);
+        // Neither has a limit on its lines, and the author is given its height first.
+        expect([text.lineLimit, author.lineLimit]).toEqual([undefined, undefined]);
+        expect(author.layoutPriority.priority).toBeGreaterThan(text.layoutPriority.priority);
       }
     }
   }
+});
+
+test.each([
+  ['StandBy', { showsContainerBackground: false }],
+  ['a tinted Home Screen', { widgetRenderingMode: 'accented' }],
+])('in %s every style reads on black, even with the Light theme', async (_, environment) => {
+  await onboard();
+  const luminance = (hex) =>
+    [0.2126, 0.7152, 0.0722].reduce((sum, weight, at) => {
+      const level = parseInt(hex.slice(1 + 2 * at, 3 + 2 * at), 16) / 255;
+      return sum + weight * ((level + 0.055) / 1.055) ** 2.4;
+    }, 0);
+  for (const style of CARD_STYLES) {
+    const props = propsOf(SAMPLES.hindi, style, 'light');
+    const [, ...texts] = render(props, { ...environment, widgetFamily: 'systemLarge' });
+    expect(colorOf(texts[0])).toBe(style.dark.text);
+    for (const text of texts) expect((luminance(colorOf(text)) + 0.05) / 0.05).toBeGreaterThan(4.5);
+  }
+});
+
+test('the lock screen shows a library quote and its author, plain and white, in every style', async () => {
+  await onboard();
+  for (const { style, scheme } of LOOKS) {
+    for (const quote of [SAMPLES.short, SAMPLES.japanese]) {
+      const views = render(propsOf(quote, style), { ...LOCK_SCREEN, colorScheme: scheme });
+      const [root, text, author] = views;
+      expect(textsOf(views)).toEqual([quote.text, quote.author]);
+      expect(root).toMatchObject({
+        containerBackground: { style: { color: '#00000000' } },
+        padding: { horizontal: 0, vertical: 0 },
+        accessibilityLabel: { label: `${quote.text} — ${quote.author}` },
+      });
+      expect([text, author].map(colorOf)).toEqual(['#FFFFFF', '#FFFFFF']);
+      expect(text).toMatchObject({
+        font: { size: 13, design: 'default', weight: 'regular' },
+        multilineTextAlignment: { alignment: 'leading' },
+        privacySensitive: { sensitive: false },
+      });
+      expect(text.italic).toBeUndefined();
+    }
+  }
+});
+
+test('an own quote never reaches the lock screen, and is private everywhere else', async () => {
+  const app = await onboard({ library: {} });
+  await app.did(app.saveOwnQuote('a', draft('A secret hope', { author: 'A secret friend' })));
+  const { props } = entryAt(device.time);
+  const locked = render(props, LOCK_SCREEN);
+  expect(JSON.stringify(locked)).not.toContain('secret');
+  expect(textsOf(locked)).toEqual([expect.stringContaining('one of your own')]);
+  expect(locked[1].privacySensitive.sensitive).toBe(false);
+
+  for (const widgetFamily of Object.keys(TEXT_SIZES)) {
+    const [root, ...texts] = render(props, { widgetFamily });
+    expect(JSON.stringify(root)).not.toContain('secret');
+    expect(texts).toMatchObject([
+      { text: 'A secret hope', privacySensitive: { sensitive: true } },
+      { text: 'A secret friend', privacySensitive: { sensitive: true } },
+    ]);
+  }
+});
+
+test('an entry stored by release 1.0.0 renders in every size', async () => {
+  await onboard();
+  const { face } = firstReleaseEntry('2027-03-01', 'Old');
+  for (const widgetFamily of [...Object.keys(TEXT_SIZES), LOCK_SCREEN.widgetFamily])
+    expect(textsOf(render(face, { widgetFamily }))).toEqual(['Old', 'An author']);
+});
+
+test('Widget: after a flight west it is yesterday’s date again, and that quote shows', async () => {
+  setClock('2027-03-01T01:00Z', 'Asia/Tokyo');
+  const app = await onboard();
+  await app.readOn(1);
+  const [first, second] = ['2027-03-01', '2027-03-02'].map((date) => app.quoteOn(date).text);
+  expect(entryAt(device.time - DAY).props.text).toBe(first);
+
+  const entry = entryAt(device.time);
+  expect(textInZone(entry, 'Pacific/Honolulu')).toBe(first);
+  expect(textInZone(entry, 'Asia/Tokyo')).toBe(second);
+  expect(textInZone(entry, 'Asia/Bangkok')).toBe(second);
+
+  device.zone = 'Pacific/Honolulu';
+  await app.open();
+  expect(textInZone(entryAt(device.time), device.zone)).toBe(first);
+});
+
+test('the gallery, which shows the first entry, has today’s quote and not yesterday’s', async () => {
+  const app = await onboard();
+  await app.readOn(1);
+  const { entries } = device.iosWidget;
+  expect(entries[0].props.text).toBe(app.quoteOn().text);
+  entries
+    .slice(1)
+    .forEach((entry, at) => expect(entry.timestamp).toBeGreaterThan(entries[at].timestamp));
+});
+
+test('a date with no quote shows the invitation, and cuts off none of the later ones', async () => {
+  const app = await onboard();
+  const daily = {
+    today: '2027-03-01',
+    settings: app.useSettings.getState(),
+    pack: app.useSettings.getState().pack,
+    quotes: new Map([
+      ['2027-03-02', SAMPLES.short],
+      ['2027-03-04', SAMPLES.hindi],
+    ]),
+  };
+  await require('@/lib/widget/sync').syncWidget(daily);
+  const { invitation } = english.widget;
+  expect(device.iosWidget.entries.map(({ props }) => props.text)).toEqual([
+    invitation,
+    SAMPLES.short.text,
+    invitation,
+    SAMPLES.hindi.text,
+    invitation,
+  ]);
+});
+
+test('an unchanged timeline is not handed over again, and one that failed is', async () => {
+  captureReports();
+  const app = await onboard();
+  const { entries } = device.iosWidget;
+  await app.refresh();
+  expect(device.iosWidget.entries).toBe(entries);
+
+  device.widgetFails = true;
+  await app.did(app.changeSettings({ widgetStyleId: 4 }));
+  device.widgetFails = false;
+  await app.refresh();
+  expect(entryAt(device.time).props.light).toEqual(CARD_STYLES[3].light);
+});
+
+test('iOS has no prompt to add a widget, so the reader gets its steps', async () => {
+  const { promptToAddWidget, WIDGET_STEPS } = require('@/lib/widget/add');
+  expect([await promptToAddWidget('small'), WIDGET_STEPS]).toEqual([false, 'widget.helpIos']);
 });
 
 test('empty props, and the timeline before onboarding, show the invitation', async () => {
   await startProcess().open();
   expect(device.iosWidget.entries).toHaveLength(1);
   for (const props of [{}, device.iosWidget.entries[0].props]) {
-    expect(render(props).map(({ text }) => text)).toEqual([undefined, english.widget.invitation]);
+    for (const environment of [{}, LOCK_SCREEN])
+      expect(textsOf(render(props, environment))).toEqual([english.widget.invitation]);
   }
 });
 
