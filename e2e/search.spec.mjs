@@ -82,7 +82,8 @@ test('Search: a tap on the author lists their quotes, every time', async ({ page
 
 test('Search: a hidden quote is still found', async ({ reader }) => {
   await reader.openWith('', `/quote/lib:${GARDEN.id}`);
-  await reader.button(/^Not for me/).click();
+  await reader.button('Not for me').click();
+  await reader.button(data('strings/en').hidden.hideQuote).click();
   await expect(reader.toast).toBeVisible();
   await reader.button('Back').click();
   await reader.tab('browse');
