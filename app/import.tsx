@@ -6,7 +6,7 @@ import { PreviewRow } from '@/components/import/PreviewRow';
 import { PreviewSummary } from '@/components/import/PreviewSummary';
 import { SourceInput } from '@/components/import/SourceInput';
 import { Screen } from '@/components/layout/Screen';
-import { Dialog } from '@/components/ui/Dialog';
+import { DiscardDialog } from '@/components/quotes/DiscardDialog';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { useImport } from '@/hooks/useImport';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -22,7 +22,7 @@ export default function Import(): ReactElement {
   const guard = useLeaveGuard(!source.name && source.text.trim() !== '' && stage !== 'saved');
   const limits = { megabytes: MAX_IMPORT_MB, quotes: MAX_IMPORT_QUOTES.toLocaleString(language) };
 
-  // Only once the guard above has seen that nothing is unsaved.
+  // Leaves in an effect, so that the guard has already seen that nothing is unsaved.
   useEffect(() => {
     if (stage === 'saved') router.dismissTo('/mine');
   }, [stage]);
@@ -53,15 +53,7 @@ export default function Import(): ReactElement {
         />
         <ImportFooter {...state} />
       </Screen>
-      {guard.asking && (
-        <Dialog
-          destructive
-          title={t('editor.discardTitle')}
-          message={t('editor.discardHint')}
-          confirm={{ label: t('editor.discard'), onPress: guard.leave }}
-          cancel={{ label: t('editor.keepEditing'), onPress: guard.stay }}
-        />
-      )}
+      {guard.asking && <DiscardDialog {...guard} />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
-import { expect, readerOf, SMALL_PHONE, test } from './support/reader.mjs';
+import { AxeBuilder } from '@axe-core/playwright';
+import { data, expect, readerOf, SMALL_PHONE, test } from './support/reader.mjs';
 
 const FIXTURE = readFileSync(
   new URL('../__tests__/fixtures/backup-version-1.json', import.meta.url),
@@ -91,7 +91,7 @@ test('Backup: a bad file names its cause, and a good one changes the screens at 
 
   await restore(FIXTURE);
   await reader.id('restore-confirm').click();
-  await expect(reader.id('tab-settings')).toContainText('Einstellungen');
+  await expect(reader.id('tab-settings')).toContainText(data('strings/de').tabs.settings);
   await reader.tab('mine');
   await expect(reader.rows).toHaveText([/雨の日/, /Water the garden/]);
 });

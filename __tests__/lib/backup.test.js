@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { TOPIC_IDS } from '@/constants/topics';
 import { captureReports, draft, idle, onboard, startProcess } from '../support/app';
 import { DAY, device, localDate, resetDevice } from '../support/device';
@@ -231,6 +231,12 @@ describe('Backup: restoring', () => {
     const app = await newPhone();
     await restore(file);
     expect(ownTexts(app).reverse()).toEqual(texts);
+  });
+
+  test('half a surrogate pair in a file becomes the replacement character', async () => {
+    const app = await newPhone();
+    await restore(fixtureWith(({ ownQuotes }) => (ownQuotes[1].text = '🌱 Grow \ud83c')));
+    expect(ownTexts(app)[0]).toBe('🌱 Grow \ufffd');
   });
 
   test('the newer edit wins, nothing is deleted, and quotes sort by when they were written', async () => {

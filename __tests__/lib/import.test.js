@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { LANGUAGE_CODES } from '@/constants/languages';
 import { previewImport } from '@/lib/import/preview';
@@ -24,6 +24,8 @@ describe('Import: forms', () => {
       '\ufeffMon carnet;;\r\n;;\r\nN°;AUTEUR ;Citation\r\n1;Uncle Theo;Rain passes, roots stay.\r\n;;\r\n2;;"Ask ""why"" twice; then act."\r\n3;成语;水到渠成\r\n',
     'author first, no header.csv':
       '7;Uncle Theo;Rain passes, roots stay.;2026-05-01\n8;;"Ask ""why"" twice; then act.";2026-05-02\n9;成语;水到渠成;2026-05-03',
+    'a source after the text.tsv':
+      'Uncle Theo\tRain passes, roots stay.\tLetters\n\tAsk "why" twice; then act.\tNotes\n成语\t水到渠成\tBook',
     'an unknown name for the text.csv':
       'Author,Line\nUncle Theo,"Rain passes, roots stay."\n,"Ask ""why"" twice; then act."\n成语,水到渠成',
     'cells.tsv': 'Rain passes, roots stay.\tUncle Theo\nAsk "why" twice; then act.\n水到渠成\t成语',

@@ -35,7 +35,7 @@ export function BackupHint(): ReactElement | null {
   return (
     <Panel style={styles.panel}>
       <View style={styles.top}>
-        <Text variant="small" maxFontSizeMultiplier={1.5} style={styles.words}>
+        <Text variant="small" maxScale={1.3} style={styles.words}>
           {t('backup.hint')}
         </Text>
         <IconButton

@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useText } from '@/hooks/useText';
 import type { SkippedRow } from '@/lib/import/types';
 import type { Draft } from '@/lib/library/draft';
-import { useSettings } from '@/store/settings';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 
 /** A quote that will be imported, or a row that will not, with the reason. */
 export function PreviewRow({ row }: { row: Draft | SkippedRow }): ReactElement {
   const t = useText();
-  const scale = useSettings((settings) => settings.textScale);
 
   if ('reason' in row) {
     const fault = 'fault' in row ? t(row.fault.key, { limit: row.fault.limit }) : '';
@@ -27,14 +25,12 @@ export function PreviewRow({ row }: { row: Draft | SkippedRow }): ReactElement {
   }
   return (
     <Panel accessible testID="import-quote">
-      <Text variant="listQuote" scale={scale}>
-        {row.text}
-      </Text>
-      <Text variant="author" tone="muted" scale={scale}>
+      <Text variant="listQuote">{row.text}</Text>
+      <Text variant="author" tone="muted">
         {row.author || t('quote.me')}
       </Text>
       {row.topicId && (
-        <Text variant="small" tone="gold" scale={scale}>
+        <Text variant="small" tone="gold">
           {t(`topics.${row.topicId}`)}
         </Text>
       )}

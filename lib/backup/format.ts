@@ -38,7 +38,7 @@ function savedText(maxCharacters: number): v.GenericSchema<string> {
     v.check((text) => text.length <= maxCharacters || countGraphemes(text) <= maxCharacters),
     v.check((text) => text.trim() !== '' && !/[\0-\x08\x0b-\x1f\x7f]/.test(text)),
     // Half a surrogate pair has no UTF-8 form for SQLite to store.
-    v.transform((text) => text.replace(/\p{Surrogate}/gu, '\ufffd')),
+    v.transform((text) => text.replace(/[\ud800-\udfff]/gu, '\ufffd')),
   );
 }
 

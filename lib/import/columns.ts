@@ -63,8 +63,7 @@ export function inferColumns(body: TableRecord[], header?: Header, likelyText?: 
       values.reduce((sum, cell) => sum + proseWeight(cell), 0) * (at === likelyText ? 2 : 1),
   );
   const text = named.text ?? worded[weights.indexOf(Math.max(...weights))]?.at ?? free[0]?.at;
-  const others = worded.map(({ at }) => at).filter((at) => at !== text);
   // Under a header, a column of another name is an extra one.
-  const author = header ? undefined : (others.find((at) => at > text!) ?? others.at(-1));
+  const author = header ? undefined : worded.find(({ at }) => at !== text)?.at;
   return { text, author: named.author ?? author, topic: named.topic ?? topics?.at };
 }
