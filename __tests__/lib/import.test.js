@@ -45,6 +45,10 @@ describe('Import: forms', () => {
       '•\tRain passes, roots stay. ~ Uncle Theo\n•\t"Ask "why" twice; then act."\n\n•\t水到渠成 — 成语',
     'dashes as bullets.txt':
       '# Notes\n- Rain passes, roots stay.\n  - Uncle Theo\n- Ask "why" twice; then act.\n- 水到渠成 - 成语',
+    'a title over lines.txt':
+      'For hard days\n\n“Rain passes, roots stay.” Uncle Theo\nAsk "why" twice; then act.\n水到渠成 — 成语',
+    'names under quotations.txt':
+      'My best quotes\n\n> "Rain passes, roots stay."\n> Uncle Theo\n\n> Ask "why" twice; then act.\n\n> 水到渠成\n> — 成语',
     'paragraphs.txt':
       '«\xa0Rain\xa0passes, roots stay.\xa0»\n-Uncle Theo\n\nAsk "why" twice; then act.\n---\n水到渠成\n\n— 成语',
   };
@@ -66,6 +70,7 @@ describe('Import: forms', () => {
     ['Slow down, breathe.\nLook up, smile.'],
     ['One day; one step.\nOne step; one day.'],
     ['不怕慢,就怕站\n活到老,学到老'],
+    ['Be kind\nStay curious'],
     ['Love, Always\nHope, Still'],
   ])('punctuation stays in the text: %s', async (text) => {
     expect(pairsOf(await preview(text))).toEqual(text.split('\n').map((line) => [line, '']));
@@ -93,6 +98,7 @@ describe('Import: forms', () => {
     const list = 'Walk on.\nLook up.\n\nSlow down.\nBegin again.';
     expect(await preview(list)).toMatchObject({ joinLines: false, quotes: { length: 4 } });
     expect((await preview(list, undefined, { joinLines: true })).quotes).toHaveLength(2);
+    expect((await preview(list.replaceAll('.', ''))).quotes).toHaveLength(4);
   });
 
   test('a spreadsheet of one column loses its quoting, not its commas', async () => {

@@ -37,7 +37,8 @@ export function findDelimiter(text: string, inCsv: boolean): string | undefined 
     if (delimiter === '||' || (delimiter === '\t' && hasPair))
       return { delimiter, share: share >= 0.25 ? 1 : 0 };
     // Chinese has no space after a comma, so other text must also show a mark of a table.
-    const showsCells = (raw: string): boolean => /["”.!?。][,;]|[,;]"|^[,;]|[,;]$|[;|]/.test(raw);
+    const showsCells = (raw: string): boolean =>
+      /["”.!?。][,;]|[,;]"|^[,;]|[,;]$|[;|]|,[A-Z]/.test(raw);
     const plausible = inCsv || findHeader(rows) || rows.some(({ raw }) => showsCells(raw));
     return { delimiter, share: hasPair && plausible ? share : 0 };
   });

@@ -1,10 +1,10 @@
-import { endsSentence, isQuoted, splitCredit, unquote } from './punctuation';
+import { endsSentence, isQuoted, looksLikeName, splitCredit, unquote } from './punctuation';
 import type { Reading, SourceRow } from './types';
 import { roleOfHeader } from './words';
 
 /** A bullet or a number. "1.5 million" has neither. */
 export const LIST_MARKER =
-  /^(?:[•‣◦▪●○■・]|[*+>·]\s|-\s\[[ x]\]|\(?\d{1,5}(?:[)）、]|[.．](?!\d)))\s*/;
+  /^(?:[•‣◦▪●○■・]|[*+·]\s|\d{1,5}\s[-–]\s|-\s\[[ x]\]|\(?\d{1,5}(?:[)）、]|[.．](?!\d)))\s*/;
 const LEADING_DASH = /^\s*(?:[—―]+|[-–~]{1,2}(?!\d))/;
 /** Empty, or a rule such as "---". */
 const SEPARATOR = /^(?:%|[-–—―*_=~\s]*)$/;
@@ -20,13 +20,18 @@ type Run = {
   signed: boolean;
 };
 
-/** A dash is a bullet if it opens the text or two lines in a row. Any other leads to an author. */
+/** A dash is a bullet if it opens the text, or often two lines in a row. Else it leads to an author. */
 function findBulletDashes(lines: string[]): Set<string | undefined> {
   const dashes = lines
     .filter((line) => !SEPARATOR.test(line))
     .map((line) => LEADING_DASH.exec(line)?.[0]);
-  return new Set(dashes.filter((dash, at) => dash && (at === 0 || dash === dashes[at - 1])));
+  const repeats = dashes.filter((dash, at) => dash && dash === dashes[at - 1]);
+  const often = repeats.length * 4 >= dashes.filter(Boolean).length;
+  return new Set([dashes[0], ...(often ? repeats : [])]);
 }
+
+/** A Markdown heading, or a column's name. */
+const isLabel = (text: string): boolean => /^#+\s/.test(text) || roleOfHeader(text) === 'text';
 
 function findRuns(lines: string[]): Run[] {
   const bulletDashes = findBulletDashes(lines);
@@ -48,9 +53,12 @@ function findRuns(lines: string[]): Run[] {
     const marked = Boolean(marker ?? dash);
     const { text, author } = splitCredit(marker ? raw.trim().slice(marker.length) : rest);
     const line = { line: at + 1, text };
-    const continues =
-      last && !opensBlock && !marked && !last.author && !isQuoted(last.lines.at(-1)!.text);
-    if (continues && !isQuoted(text)) {
+    const before = last && !opensBlock && !marked && !last.author && last.lines.at(-1)!.text;
+    const closesParagraph = last?.opensBlock && SEPARATOR.test(lines[at + 1] ?? '');
+    const isName = closesParagraph && !author && !endsSentence(text) && looksLikeName(text);
+    if (before && isQuoted(before) && isName) {
+      Object.assign(last, { author: text, signed: true });
+    } else if (before && ![before, text].some((part) => isQuoted(part) || isLabel(part))) {
       last.lines.push(line);
       last.author = author;
     } else runs.push({ lines: [line], marked, opensBlock, author, signed: false });
@@ -66,21 +74,29 @@ function looksLikeParagraphs(runs: Run[], longRuns: Run[]): boolean {
   if (longRuns.every((run) => run.signed || run.marked || isQuoted(textOf(run)))) return true;
   if (runs.length === 1 || !runs.every(({ opensBlock }) => opensBlock)) return false;
   const breaksSentence = ({ lines }: Run): boolean =>
-    lines.length <= 12 && lines.slice(0, -1).some(({ text }) => !endsSentence(text));
+    lines.length <= 12 &&
+    lines.slice(0, -1).some(({ text }) => !endsSentence(text)) &&
+    lines.slice(1).some(({ text }) => endsSentence(text) || /^\p{Ll}/u.test(text));
   return longRuns.length * 2 < runs.length || longRuns.some(breaksSentence);
 }
 
-/** A Markdown heading, a label such as "Quotes:", or an unmarked line above a marked list. */
+/** A label, or a first line that is no sentence and is unlike the list below it. */
 function isHeading(run: Run, at: number, runs: Run[]): boolean {
   const text = textOf(run);
   if (run.marked || run.author) return false;
-  if (run.lines.length === 1 && (/^#+\s|[:：]$/.test(text) || roleOfHeader(text))) return true;
-  return at === 0 && Boolean(runs[1]?.marked) && !endsSentence(text);
+  if (run.lines.length === 1 && (isLabel(text) || /[:：]$/.test(text))) return true;
+  const next = runs[1];
+  if (at > 0 || !next || endsSentence(text)) return false;
+  if (next.marked) return true;
+  if (run.lines.length > 1 || !next.opensBlock) return false;
+  const isOneBlock = runs.length > 2 && !runs.slice(2).some(({ opensBlock }) => opensBlock);
+  return isOneBlock || text.split(' ', 6).some(isLabel);
 }
 
 /** Reads a quote from each line, or from each paragraph. */
 export function readList(lines: string[], chosenJoin?: boolean): Reading {
-  const runs = findRuns(lines);
+  // Markdown puts ">" before each line of a quotation.
+  const runs = findRuns(lines.map((line) => line.replace(/^> ?/, '')));
   const headings = new Set(runs.filter(isHeading));
   const quoteRuns = runs.filter((run) => !headings.has(run));
   const longRuns = quoteRuns.filter((run) => run.lines.length > 1);

@@ -44,7 +44,7 @@ export function readTable(records: TableRecord[], delimiter: string): Reading {
 
   function problemOf(record: TableRecord): SourceRow['problem'] {
     if (record.broken) return 'strayQuoteMark';
-    if (record.raw === header?.record.raw) return 'heading';
+    if (record.raw.toLowerCase() === header?.record.raw.toLowerCase()) return 'heading';
     // An unquoted comma moves the rest of the sentence into the next cell.
     const spills =
       isPunctuation(delimiter) &&
@@ -64,7 +64,7 @@ export function readTable(records: TableRecord[], delimiter: string): Reading {
       columns.author === undefined || cells.length === 1
         ? splitCredit(cell(cells.length === 1 ? 0 : columns.text))
         : { text: cell(columns.text), author: cell(columns.author).replace(/^[-–—―~]+\s*/, '') };
-    return { line, text: unquote(text), author, topic: cell(columns.topic) };
+    return { line, text: unquote(text), author: unquote(author), topic: cell(columns.topic) };
   }
 
   const used = new Set(Object.values(columns));
