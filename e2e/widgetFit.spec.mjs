@@ -5,7 +5,7 @@ import { PNG } from 'pngjs';
 import {
   CARD_STYLES,
   drawPickerImage,
-  FIRST_LINE,
+  firstLineOf,
   HOME_SIZES,
   LANGUAGE_CODES,
   libraryFaces,
@@ -77,6 +77,6 @@ test('Widget: the picker’s images are the real drawing', async ({ browser }) =
 test('Widget: no bundled font has a glyph taller than the layout allows for', () => {
   for (const name of Object.keys(TYPEFACES)) {
     const { bbox, unitsPerEm } = create(readFileSync(`assets/generated/${name}.ttf`));
-    expect((bbox.maxY - bbox.minY) / unitsPerEm, name).toBeLessThanOrEqual(FIRST_LINE);
+    expect((bbox.maxY - bbox.minY) / unitsPerEm, name).toBeLessThanOrEqual(firstLineOf(name));
   }
 });

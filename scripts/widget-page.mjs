@@ -24,8 +24,9 @@ function load(name, folder = ROOT) {
 export const { CARD_STYLES } = load('@/constants/cardStyles');
 export const { LANGUAGE_CODES } = load('@/constants/languages');
 export const { HOME_SIZES, WIDGET_SIZES } = load('@/widgets/sizes');
-export const { CORNER_RADIUS, FIRST_LINE, layOutFace } = load('@/widgets/layout');
+export const { firstLineOf, layOutFace } = load('@/lib/widget/layout');
 export const { TYPEFACES } = load('@/constants/typography');
+const { CORNER_RADIUS } = load('@/widgets/blocks');
 const { findQuote, LIBRARY } = load('@/lib/library/quotes');
 const { widgetFace } = load('@/lib/widget/face');
 
@@ -66,7 +67,7 @@ export function widgetHtml(face, frame, scheme = 'light') {
   return `<div style="width:${frame.width}px;height:${frame.height}px;box-sizing:border-box;
     padding:${paddingY}px ${paddingX}px;border-radius:${CORNER_RADIUS}px;display:flex;
     flex-direction:column;justify-content:center;text-align:${face.align};
-    background:linear-gradient(to bottom right,${colors.from},${colors.to})">${blocks.map(block).join('')}</div>`;
+    background:linear-gradient(${colors.from},${colors.to})">${blocks.map(block).join('')}</div>`;
 }
 
 const PICTURED = {

@@ -5,6 +5,7 @@ import { refresh } from '@/lib/refresh';
 import { rearmAtNextRefresh } from '@/lib/reminders/sync';
 import { defaultSettings } from '@/lib/settings';
 import { widgetFace } from '@/lib/widget/face';
+import { layOutFace } from '@/lib/widget/layout';
 import { isShowing, noteRemoved, show } from '@/widgets/android/homeScreen';
 import { readTimeline } from '@/widgets/android/storage';
 import { faceOn, type WidgetFace } from '@/widgets/timeline';
@@ -20,11 +21,12 @@ async function invitation(): Promise<WidgetFace> {
 
 /** Draws from the stored timeline first, so that the widget is right even if the database fails. */
 async function drawAndRefresh({ widgetInfo, renderWidget }: WidgetTaskHandlerProps): Promise<void> {
+  const draw = (face: WidgetFace): void => renderWidget(show(face, widgetInfo, layOutFace));
   const stored = faceOn(now().date, readTimeline());
-  if (stored) renderWidget(show(stored, widgetInfo));
+  if (stored) draw(stored);
   await refresh();
   const face = faceOn(now().date, readTimeline()) ?? (await invitation());
-  if (!isShowing(face, widgetInfo)) renderWidget(show(face, widgetInfo));
+  if (!isShowing(face, widgetInfo)) draw(face);
 }
 
 /** Every action runs the refresh, which is also what counts the days that the widget has shown. */

@@ -9,6 +9,6 @@ export const widgetHost: WidgetHost = {
   isAvailable: TurboModuleRegistry.get('AndroidWidget') !== null,
   runsAppCode: true,
   isPlaced: async () => (await (await homeScreen()).placedWidgets()).length > 0,
-  publish: async (timeline, today) => (await homeScreen()).publishTimeline(timeline, today),
+  publish: async (...update) => (await homeScreen()).publishTimeline(...update),
   requestPin: async (size) => (await homeScreen()).requestPin(size),
 };

@@ -1,6 +1,7 @@
 import type { CardColors } from '@/constants/cardStyles';
 import type { Scheme } from '@/constants/colors';
 import type { FontName, Typeface } from '@/constants/typography';
+import type { LayOutFace } from './blocks';
 import type { HomeSize } from './sizes';
 
 export const TODAY_LINK = 'dailyquotes://today';
@@ -46,7 +47,8 @@ export type WidgetHost = {
   /** Whether the widget runs the app's refresh by itself: when placed, removed, and each day. */
   runsAppCode: boolean;
   isPlaced: () => Promise<boolean>;
-  publish: (timeline: Timeline, today: TimelineEntry) => Promise<void>;
+  /** `layOut` is for a host that draws the widget itself. */
+  publish: (timeline: Timeline, today: TimelineEntry, layOut: LayOutFace) => Promise<void>;
   /** Opens the launcher's prompt to add a widget. False if this launcher has none. */
   requestPin?: (size: HomeSize) => Promise<boolean>;
 };

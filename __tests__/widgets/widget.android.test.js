@@ -52,13 +52,14 @@ test('every style, size, scheme and sample builds the tree that its layout descr
   startProcess();
   const { buildWidgetTree } = require('react-native-android-widget/src/api/build-widget-tree');
   const { drawAndroidWidget } = require('@/widgets/android/drawing');
-  const { layOutFace } = require('@/widgets/layout');
+  const { layOutFace } = require('@/lib/widget/layout');
   for (const { style, scheme } of LOOKS) {
     for (const size of [SMALL, MEDIUM, LARGE, SQUAT]) {
       for (const [name, quote] of Object.entries(SAMPLES)) {
         const face = faceOf(quote, style);
-        const { props, children } = buildWidgetTree(drawAndroidWidget(face, size)[scheme]);
-        const { paddingX, paddingY, blocks } = layOutFace(face, size);
+        const layout = layOutFace(face, size);
+        const { props, children } = buildWidgetTree(drawAndroidWidget(face, layout)[scheme]);
+        const { paddingX, paddingY, blocks } = layout;
         const { from, to, text, accent } = style[scheme];
         expect(props).toMatchObject({
           backgroundGradient: { from, to },

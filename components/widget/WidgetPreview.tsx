@@ -4,7 +4,8 @@ import { Platform, StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { TYPEFACES, type Typeface } from '@/constants/typography';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
-import { CORNER_RADIUS, layOutFace, type TextBlock } from '@/widgets/layout';
+import { layOutFace } from '@/lib/widget/layout';
+import { CORNER_RADIUS, type TextBlock } from '@/widgets/blocks';
 import { WIDGET_SIZES, type HomeSize } from '@/widgets/sizes';
 import type { WidgetFace } from '@/widgets/timeline';
 
@@ -49,8 +50,6 @@ export function WidgetPreview({ face, size }: { face: WidgetFace; size: HomeSize
       <LinearGradient
         testID="widget-preview"
         colors={[colors.from, colors.to]}
-        start={[0, 0]}
-        end={[1, 1]}
         style={[
           styles.face,
           frame,

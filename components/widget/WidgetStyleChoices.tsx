@@ -39,8 +39,6 @@ export function WidgetStyleChoices(): ReactElement {
           >
             <LinearGradient
               colors={[colors.from, colors.to]}
-              start={[0, 0]}
-              end={[1, 1]}
               style={[
                 styles.swatch,
                 id === chosenId ? { borderColor: gold, borderWidth: 2 } : { borderColor: border },

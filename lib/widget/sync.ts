@@ -4,6 +4,7 @@ import { instantOf, now, shiftDate, type LocalDate } from '../clock';
 import { loadCredits } from '../library/credits';
 import type { DailyQuotes } from '../picks/dailyQuotes';
 import { widgetFace } from './face';
+import { layOutFace } from './layout';
 
 /** The dates after today, to the one after the last quote: that one holds the invitation. */
 function laterDates({ today, quotes }: DailyQuotes): LocalDate[] {
@@ -34,6 +35,6 @@ export async function syncWidget(daily: DailyQuotes): Promise<void> {
   const contents = JSON.stringify([daily.today, timeline]);
   if (contents === published) return;
   published = '';
-  await widgetHost.publish(timeline, today);
+  await widgetHost.publish(timeline, today, layOutFace);
   published = contents;
 }

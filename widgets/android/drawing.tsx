@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget, type WidgetRepresentation } from 'react-native-android-widget';
 import type { CardColors } from '@/constants/cardStyles';
-import { CORNER_RADIUS, layOutFace, type Frame } from '../layout';
+import { CORNER_RADIUS, type WidgetLayout } from '../blocks';
 import type { WidgetFace } from '../timeline';
 
 /** The launcher chooses between light and dark as the system's theme changes. */
-export function drawAndroidWidget(face: WidgetFace, frame: Frame): WidgetRepresentation {
-  const { paddingX, paddingY, blocks } = layOutFace(face, frame);
+export function drawAndroidWidget(face: WidgetFace, layout: WidgetLayout): WidgetRepresentation {
+  const { paddingX, paddingY, blocks } = layout;
   const draw = (colors: CardColors): ReactElement => (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -19,7 +19,7 @@ export function drawAndroidWidget(face: WidgetFace, frame: Frame): WidgetReprese
         paddingVertical: paddingY,
         borderRadius: CORNER_RADIUS,
         justifyContent: 'center',
-        backgroundGradient: { from: colors.from, to: colors.to, orientation: 'TL_BR' },
+        backgroundGradient: { from: colors.from, to: colors.to, orientation: 'TOP_BOTTOM' },
       }}
     >
       {blocks.map(({ role, text, tone, maxLines, gapBelow, ...font }) => (

@@ -5,6 +5,7 @@ import {
   type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
+import type { LayOutFace } from '../blocks';
 import { HOME_SIZES, WIDGET_SIZES, type HomeSize } from '../sizes';
 import type { Timeline, TimelineEntry, WidgetFace } from '../timeline';
 import { drawAndroidWidget } from './drawing';
@@ -30,27 +31,35 @@ export function isShowing(face: WidgetFace, { widgetId }: WidgetInfo): boolean {
 }
 
 /** The drawing to hand to the library, noted as what this widget now shows. */
-export function show(face: WidgetFace, widget: WidgetInfo): WidgetRepresentation {
-  const drawing = drawAndroidWidget(face, widget);
+export function show(
+  face: WidgetFace,
+  widget: WidgetInfo,
+  layOut: LayOutFace,
+): WidgetRepresentation {
+  const drawing = drawAndroidWidget(face, layOut(face, widget));
   drawn.set(widget.widgetId, JSON.stringify(face));
   return drawing;
 }
 
-async function showOnAll(face: WidgetFace): Promise<void> {
+async function showOnAll(face: WidgetFace, layOut: LayOutFace): Promise<void> {
   for (const widget of await placedWidgets()) {
     if (isShowing(face, widget)) continue;
-    await requestWidgetUpdateById({ ...widget, renderWidget: (now) => show(face, now) });
+    await requestWidgetUpdateById({ ...widget, renderWidget: (info) => show(face, info, layOut) });
   }
 }
 
 /** Draws before it writes, so that a full disk cannot hold back the quote. */
-export async function publishTimeline(timeline: Timeline, today: TimelineEntry): Promise<void> {
+export async function publishTimeline(
+  timeline: Timeline,
+  today: TimelineEntry,
+  layOut: LayOutFace,
+): Promise<void> {
   keepInMemory(timeline);
   const unchanged = isStored(timeline);
   // After a tick that changed nothing, the other widgets are left to their own ticks.
   if (unchanged && [...drawn.values()].includes(JSON.stringify(today.face))) return;
   try {
-    await showOnAll(today.face);
+    await showOnAll(today.face, layOut);
   } finally {
     if (!unchanged) await writeTimeline(timeline);
   }

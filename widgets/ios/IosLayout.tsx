@@ -61,7 +61,7 @@ export function IosLayout(props: Partial<IosProps>, environment: Environment): R
         type: 'linearGradient' as const,
         colors: [themed.from, themed.to],
         startPoint: { x: 0, y: 0 },
-        endPoint: { x: 1, y: 1 },
+        endPoint: { x: 0, y: 1 },
       };
   const typeface = face.typeface ?? { design: 'serif' };
   const alignment = onLockScreen || face.align === 'left' ? 'leading' : 'center';

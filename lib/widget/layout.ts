@@ -1,29 +1,15 @@
 import { needsSystemFont, type FontName } from '@/constants/typography';
-import { estimateLines } from './estimateLines';
-import { WIDGET_SIZES, type HomeSize } from './sizes';
-import type { WidgetFace } from './timeline';
+import type { Frame, TextBlock, WidgetLayout } from '@/widgets/blocks';
+import { WIDGET_SIZES, type HomeSize } from '@/widgets/sizes';
+import type { WidgetFace } from '@/widgets/timeline';
+import { countLines, measure } from '../typesetting/measure';
 
-export type Frame = { width: number; height: number };
-
-export type TextBlock = {
-  role: 'quote' | 'original' | 'author' | 'work';
-  text: string;
-  tone: 'text' | 'accent';
-  /** Undefined for the system font. */
-  fontFamily: FontName | undefined;
-  fontSize: number;
-  lineHeight: number;
-  maxLines: number;
-  gapBelow: number;
-};
-
-/** A column of blocks, centred in the frame. */
-export type WidgetLayout = { paddingX: number; paddingY: number; blocks: TextBlock[] };
-
-export const CORNER_RADIUS = 20;
 /** Android gives a block's first line the height of the font's tallest glyph: at most this, in em. */
-export const FIRST_LINE = 1.45;
+export const firstLineOf = (font: FontName | undefined): number =>
+  font === 'Oswald_400Regular' ? 1.6 : 1.45;
 
+/** A headless task can only estimate widths, so it counts on this much of each line. */
+const SAFE_WIDTH = 0.93;
 const SMALLEST_TEXT = 13;
 const QUOTE_LINES_KEPT = 2;
 const WORK_LINES = 2;
@@ -42,7 +28,9 @@ function sizeOf({ width, height }: Frame): HomeSize {
 }
 
 function heightOf(block: TextBlock | undefined, lines = block?.maxLines ?? 0): number {
-  return block ? block.fontSize * FIRST_LINE + (lines - 1) * block.lineHeight + block.gapBelow : 0;
+  if (!block) return 0;
+  const { fontFamily, fontSize, lineHeight, gapBelow } = block;
+  return fontSize * firstLineOf(fontFamily) + (lines - 1) * lineHeight + gapBelow;
 }
 
 const linesIn = (room: number, block: TextBlock): number =>
@@ -65,6 +53,8 @@ export function layOutFace(face: WidgetFace, reported: Frame): WidgetLayout {
   };
   const { text, credit, gap, paddingX, paddingY, details } = WIDGET_SIZES[sizeOf(frame)].metrics;
   const width = Math.max(frame.width - 2 * paddingX, 2 * text);
+  const linesOf = (words: string, font: FontName, fontSize: number): number =>
+    countLines(measure(words, font), (width * SAFE_WIDTH) / fontSize);
 
   function smallBlock(
     role: TextBlock['role'],
@@ -80,7 +70,7 @@ export function layOutFace(face: WidgetFace, reported: Frame): WidgetLayout {
       fontFamily: needsSystemFont(words) ? undefined : font,
       fontSize: credit,
       lineHeight: Math.round(credit * LEADING.system.tight),
-      maxLines: estimateLines(words, width / credit),
+      maxLines: linesOf(words, font, credit),
       gapBelow: isOriginal ? gap : 0,
     };
   }
@@ -94,7 +84,7 @@ export function layOutFace(face: WidgetFace, reported: Frame): WidgetLayout {
     fontFamily: face.fontFamily || undefined,
     fontSize,
     lineHeight: Math.round(Math.max(text * leading.tight, fontSize * 1.15)),
-    maxLines: estimateLines(face.text, width / fontSize, face.fontFamily.startsWith('SpaceMono')),
+    maxLines: linesOf(face.text, face.fontFamily || 'Inter_400Regular', fontSize),
     gapBelow: face.author ? gap : 0,
   };
 
