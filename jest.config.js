@@ -1,4 +1,9 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const preset = require('jest-expo/jest-preset');
+
+// The sheet and toast libraries ship code that Node cannot run as it is.
+const transformIgnorePatterns = preset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@gorhom|@backpackapp-io|'),
+);
 
 /** Tests run as iOS. `.android.test` files run as Android instead, and `.both.test` files as both. */
 const project = (platform, testRegex) => ({
@@ -11,7 +16,11 @@ const project = (platform, testRegex) => ({
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
   },
   transformIgnorePatterns,
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
 });
 

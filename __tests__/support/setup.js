@@ -28,7 +28,8 @@ jest.mock('@/node_modules/expo-widgets/build/ExpoWidgets', () => ({
 }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  requireOptionalNativeModule: () => ({}),
+  requireOptionalNativeModule: (name) =>
+    name === 'ExpoWidgets' ? {} : jest.requireActual('expo').requireOptionalNativeModule(name),
   requireNativeModule: (name) =>
     name === 'Housekeeping'
       ? { isWidgetPlaced: async () => globalThis.device.widgets.length > 0 }
