@@ -36,6 +36,7 @@ for (const colorScheme of ['light', 'dark']) {
         '/mine',
         '/settings',
         '/history',
+        '/hidden',
         '/quote/none',
         '/nowhere',
       ]) {
@@ -68,10 +69,11 @@ for (const colorScheme of ['light', 'dark']) {
     });
 
     test('axe finds nothing on any sheet or dialog', async ({ page, reader }) => {
-      await reader.openWith(IN_USE);
+      await reader.openWith(`${IN_USE}; UPDATE settings SET include_user_quotes = 0`);
       for (const [path, opener] of [
         ['/', 'Share'],
         ['/', 'Style'],
+        ['/', 'Not for me'],
         ['/settings', 'Add reminder'],
         ['/quote/user:mine', 'Delete'],
       ]) {
