@@ -216,6 +216,16 @@ test('Search: the author, the phrase, whole words, then parts of words', async (
   expect(texts).toEqual(ranked.map(({ text }) => text));
 });
 
+test('Search: a corrected word is ranked as a typed one is', async () => {
+  const ranked = [
+    { text: 'A line', author: 'Ann Hope' },
+    { text: 'Wait and hope' },
+    { text: 'Dawn comes', topicId: 'hope' },
+  ];
+  const { texts } = await searchAmong([...ranked].reverse(), 'hpoe');
+  expect(texts).toEqual(ranked.map(({ text }) => text));
+});
+
 test('Search: a retired quote is neither listed nor found', async () => {
   const [ref] = LIVE;
   const quote = LIBRARY.get(ref);

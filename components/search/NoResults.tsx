@@ -52,7 +52,7 @@ export function NoResults({ message, detail, onAllTopics, onClear }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, justifyContent: 'center', gap: 12, paddingHorizontal: 16, paddingVertical: 8 },
+  box: { flex: 1, justifyContent: 'center', gap: 8, paddingHorizontal: 16, paddingBottom: 4 },
   scroll: { flexGrow: 0 },
   content: { alignItems: 'center', gap: 4 },
   allTopics: { marginTop: 12 },

@@ -16,7 +16,7 @@ export function SearchField({ value, onChange }: Props): ReactElement {
       <Field
         testID="search-field"
         label={t('browse.search')}
-        placeholder={t('browse.search')}
+        placeholder={t('browse.placeholder')}
         inputMode="search"
         enterKeyHint="search"
         autoCorrect={false}

@@ -11,14 +11,11 @@ import { NoResults } from './NoResults';
 
 type Props = { search: Search; onAllTopics: () => void; onClear: () => void };
 
-const join = (parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
-
 function summaryOf({ kind, refs }: SearchResult, t: TFunction): string {
   if (kind === 'indexing') return t('browse.searching');
   if (kind === 'tooLong') return t('browse.tooLong');
   if (refs.length === 0) return t('browse.noMatch');
-  const count = t('browse.count', { count: refs.length });
-  return kind === 'closest' ? join([t('browse.closest'), count]) : count;
+  return t(kind === 'closest' ? 'browse.closest' : 'browse.count', { count: refs.length });
 }
 
 export function SearchResults({ search, onAllTopics, onClear }: Props): ReactElement {
@@ -29,7 +26,7 @@ export function SearchResults({ search, onAllTopics, onClear }: Props): ReactEle
     topicId && kind !== 'tooLong'
       ? t('browse.inTopic', { topic: t(`topics.${topicId}`) })
       : undefined;
-  const status = join([summary, topic]);
+  const status = topic ? `${summary} · ${topic}` : summary;
   useAnnouncement(status);
 
   if (refs.length === 0 && kind !== 'indexing') {

@@ -12,6 +12,8 @@ const MIN_WEIGHT_SHARE = 0.35;
 const MIN_SHARE_OF_BEST = 0.7;
 /** What two clues earn for standing side by side, as they were typed. */
 const ADJACENT_BONUS = 2;
+/** A corrected word ranks as a typed one does: in the author, the text, then the work or topic. */
+const CORRECTED_BONUS = { author: 0.2, text: 0.1 };
 /** A shorter clue begins too many words to count unless it is whole. */
 const WORD_START_FROM = 4;
 
@@ -28,8 +30,8 @@ function hasClue(entry: Entry, clue: Term): boolean {
   return fit >= (clue.letters.length >= WORD_START_FROM ? FIT.wordStart : FIT.whole);
 }
 
-function hasWord({ text, author, labels }: Entry, word: string): boolean {
-  return text.words.includes(word) || author.words.includes(word) || labels.words.includes(word);
+function hasWord({ text, author, labels }: Entry, word: RegExp): boolean {
+  return word.test(text.words) || word.test(author.words) || word.test(labels.words);
 }
 
 /** The entries that hold most of the query, allowing for typos. Rare words count for more. */
@@ -44,19 +46,20 @@ export function closestMatches(
 
   clues.forEach((clue, at) => {
     const meant = clue.unspaced ? [] : corrections(clue.letters, vocabulary);
-    const words = meant.map((word) => ` ${word} `);
+    const corrected = meant.length > 0 && new RegExp(` (?:${meant.join('|')}) `);
     const holders = tallies.filter(
-      ({ entry }) => hasClue(entry, clue) || words.some((word) => hasWord(entry, word)),
+      ({ entry }) => hasClue(entry, clue) || (corrected && hasWord(entry, corrected)),
     );
     const weight = Math.log(1 + entries.length / Math.max(holders.length, 1));
     const pair = at > 0 && ` ${clues[at - 1]?.text}${clue.words}`;
     totalWeight += weight;
     for (const tally of holders) {
+      const { author, text } = tally.entry;
       tally.count += 1;
       tally.weight += weight;
-      if (pair && tally.entry.text.words.includes(pair)) tally.bonus += ADJACENT_BONUS;
-      // Of the words that a typo may stand for, a name comes first, as in a full match.
-      if (words.some((word) => tally.entry.author.words.includes(word))) tally.bonus += 1;
+      if (pair && text.words.includes(pair)) tally.bonus += ADJACENT_BONUS;
+      if (corrected && corrected.test(author.words)) tally.bonus += CORRECTED_BONUS.author;
+      else if (corrected && corrected.test(text.words)) tally.bonus += CORRECTED_BONUS.text;
     }
   });
 

@@ -1,9 +1,12 @@
-import { fold, fromFolded, isUnspaced, type Searchable } from './text';
+import { fold, fromFolded, type Searchable } from './text';
 
 /** In UTF-16 units: room for a whole pasted quote. Normalising far more can take seconds. */
 export const MAX_QUERY_LENGTH = 2000;
 
 const MIN_QUERY_LENGTH = 2;
+/** Kana, Han and Hangul, in which spaces do not reliably mark words. */
+const UNSPACED = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
+/** Han and Hangul. */
 const ONE_CHARACTER_WORD = /[\u3400-\u9fff\uac00-\ud7a3]/;
 
 /** One typed word, or the whole phrase. */
@@ -30,7 +33,7 @@ export function toTerm(folded: string): Term {
     words,
     letters,
     text: words.trim(),
-    unspaced: isUnspaced(letters),
+    unspaced: UNSPACED.test(letters),
     // Folding has left no character that is special in a pattern.
     wholeWords: new RegExp(` ${Array.from(letters).join(' ?')} `),
   };

@@ -3,7 +3,7 @@ import { workTitle, type Credits } from '../library/credits';
 import type { LanguagePack } from '../library/languagePack';
 import { findQuote, LIBRARY, type OwnQuotes, type Quote, type QuoteRef } from '../library/quotes';
 import { listQuotes } from './list';
-import { isUnspaced, toSearchable, type Searchable } from './text';
+import { toSearchable, type Searchable } from './text';
 
 export type Entry = {
   quote: Quote;
@@ -15,7 +15,7 @@ export type Entry = {
 
 export type SearchIndex = {
   entries: ReadonlyMap<QuoteRef, Entry>;
-  /** Every word in an alphabet, to correct typos against. */
+  /** Every word, to correct typos against. */
   vocabulary: ReadonlySet<string>;
 };
 
@@ -36,7 +36,7 @@ export async function buildIndex(
 
   function field(texts: (string | null | undefined)[]): Searchable {
     const searchable = toSearchable(texts);
-    for (const word of searchable.words.split(' ')) if (!isUnspaced(word)) vocabulary.add(word);
+    for (const word of searchable.words.split(' ')) vocabulary.add(word);
     return searchable;
   }
 

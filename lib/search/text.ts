@@ -31,17 +31,12 @@ const HAS_PLAIN_LETTER = new RegExp(Object.keys(PLAIN_LETTERS).join('|'), 'g');
 const HAS_LOOSE_FORM = new RegExp(Object.keys(LOOSE_FORMS).join('|'), 'gi');
 const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\ufe00-\ufe0f]|[\u00ad\u200b-\u200f\u2060]/g;
 const APOSTROPHES = /[’‘ʼ`´]/g;
-/** A lone space is left alone, which saves a replacement for each word. */
-const SEPARATORS = /[^\p{L}\p{N}\p{M}%']{2,}|[^\p{L}\p{N}\p{M}%' ]/gu;
+/** The lookahead spares most characters the slow lookup of their Unicode category. */
+const SEPARATORS = /(?![a-z ])[^\p{L}\p{N}\p{M}%']/gu;
 const PERCENT = /(\d) ?%|%/g;
 
-/** Kana, Han and Hangul, in which spaces do not reliably mark words. */
-const UNSPACED = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
-
-export const isUnspaced = (text: string): boolean => UNSPACED.test(text);
-
 /**
- * Lower-case words, one space apart. Latin accents go; Hindi vowel signs and Japanese voicing
+ * Lower-case words between spaces. Latin accents go; Hindi vowel signs and Japanese voicing
  * marks spell words, so they stay, as do apostrophes and the sign in "100%".
  */
 export function fold(text: string): string {
@@ -53,13 +48,12 @@ export function fold(text: string): string {
     .replace(HAS_PLAIN_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .normalize('NFC')
     .replace(PERCENT, (_, digit?: string) => (digit ? `${digit}% ` : ' '))
-    .replace(SEPARATORS, ' ')
-    .trim();
+    .replace(SEPARATORS, ' ');
 }
 
 /** An apostrophe parts words, so that "amour" is a whole word of "l'amour". */
 export function fromFolded(folded: string): Searchable {
-  const words = ` ${folded} `.replace(/ ?'[ ']*/g, ' ');
+  const words = ` ${folded} `.replace(/[ ']{2,}|'/g, ' ');
   return { words, letters: words.replaceAll(' ', '') };
 }
 
