@@ -290,6 +290,8 @@ describe('Backup: restoring', () => {
     const lost = app.todayRef();
     await restore(FIXTURE);
     expect(app.quoteOn().author).toBe('Aunt Ilse');
+    // The file's two own quotes, and the one that lost its date.
+    expect(app.daily().progress).toEqual({ seen: 3, total: 8 });
     const next = await app.readOn(5);
     expect(new Set([lost, ...next]).size).toBe(6);
   });
