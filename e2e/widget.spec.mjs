@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, SMALL_PHONE, test } from './support/reader.mjs';
 
-const OFFER = 'Get each day’s quote on your home screen';
+const OFFER = 'Add the home screen widget';
 const STEPS = /Touch and hold your home screen/;
 
 async function expectNoViolation(page) {

@@ -53,6 +53,7 @@ test('a short quote has open lines, and a long one closes them up to gain more',
     (count) => byRole(layOut({ ...SAMPLES.short, text: words(count) }, small.frame)).quote,
   );
   expect([short.lineHeight, long.lineHeight, long.maxLines]).toEqual([18, 16, 7]);
+  expect([short.gapBelow, long.gapBelow]).toEqual([8, 4]);
   const hindi = { ...SAMPLES.hindi, text: SAMPLES.hindi.text.repeat(9) };
   expect(byRole(layOut(hindi, small.frame)).quote.lineHeight).toBe(18);
 });

@@ -155,7 +155,7 @@ test('Widget: the heart still saves after the task has run while the app is open
   const app = await onboard();
   const open = jest.spyOn(require('expo-sqlite'), 'openDatabaseAsync');
   await Promise.all([headlessTask()(SMALL), app.favorite('lib:hope-001')]);
-  expect(await app.favorite('lib:hope-002')).toBe(true);
+  expect(await app.did(app.favorite('lib:hope-002'))).toBe(true);
   expect(query('SELECT * FROM favorite')).toHaveLength(2);
   expect(open).not.toHaveBeenCalled();
 });
@@ -175,7 +175,7 @@ test('a change of language, theme or widget style reaches every size at once', a
   device.widgets = [SMALL, MEDIUM, LARGE];
   const app = await onboard();
   await app.did(
-    app.changeSettings({ language: 'ja', theme: 'dark', widgetStyleId: 7, textScale: 1.45 }),
+    app.changeSettings({ language: 'ja', theme: 'dark', widgetStyleId: 9, textScale: 1.45 }),
   );
   for (const [widget, fontSize] of [
     [SMALL, 13],
@@ -183,7 +183,7 @@ test('a change of language, theme or widget style reaches every size at once', a
     [LARGE, 20],
   ]) {
     const { props, children } = device.drawn.get(widget.widgetId).light;
-    expect(props.backgroundGradient.from).toBe(cardStyleOf(7).dark.from);
+    expect(props.backgroundGradient.from).toBe(cardStyleOf(9).dark.from);
     expect(children[0].props).toMatchObject({ text: app.quoteOn().text, fontSize });
   }
 });

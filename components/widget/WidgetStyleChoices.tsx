@@ -28,7 +28,7 @@ export function WidgetStyleChoices(): ReactElement {
     <View style={styles.choices}>
       <Text>{title}</Text>
       <View role="radiogroup" aria-label={title} style={styles.swatches}>
-        {CARD_STYLES.map(({ id, [scheme]: colors }) => (
+        {CARD_STYLES.map(({ id, fontFamily, [scheme]: colors }) => (
           <Touchable
             key={id}
             role="radio"
@@ -44,7 +44,13 @@ export function WidgetStyleChoices(): ReactElement {
                 id === chosenId ? { borderColor: gold, borderWidth: 2 } : { borderColor: border },
               ]}
             >
-              {id === chosenId && <Icon name="check" size={18} color={colors.text} />}
+              {id === chosenId ? (
+                <Icon name="check" size={18} color={colors.text} />
+              ) : (
+                <Text aria-hidden font={fontFamily} scale={1} style={{ color: colors.text }}>
+                  Aa
+                </Text>
+              )}
             </LinearGradient>
           </Touchable>
         ))}

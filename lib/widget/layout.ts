@@ -12,6 +12,7 @@ export const firstLineOf = (font: FontName | undefined): number =>
 const SAFE_WIDTH = 0.93;
 const SMALLEST_TEXT = 13;
 const QUOTE_LINES_KEPT = 2;
+const EXTRA_GAP = 4;
 const WORK_LINES = 2;
 const MEDIUM_FROM_WIDTH = 220;
 const LARGE_FROM_HEIGHT = 260;
@@ -107,10 +108,12 @@ export function layOutFace(face: WidgetFace, reported: Frame): WidgetLayout {
   );
   room -= heightOf(work);
 
-  // One line more than the estimate is kept free, so that opening up the lines never cuts any.
+  // One line more than the estimate is kept free, so that opening up a short quote never cuts it.
   const spread = Math.floor((room - heightOf(quote, 1)) / quote.maxLines);
   const roomy = Math.round(text * leading.roomy);
   quote.lineHeight = Math.max(quote.lineHeight, Math.min(roomy, spread));
+  if (author && room - heightOf(quote, quote.maxLines + 1) >= EXTRA_GAP)
+    quote.gapBelow += EXTRA_GAP;
   quote.maxLines = Math.max(1, linesIn(room, quote));
 
   const blocks = [quote, original, author, work].filter((block) => block !== undefined);
