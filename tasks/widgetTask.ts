@@ -29,15 +29,16 @@ async function drawAndRefresh({ widgetInfo, renderWidget }: WidgetTaskHandlerPro
   if (!isShowing(face, widgetInfo)) draw(face);
 }
 
-/** Every action runs the refresh, which is also what counts the days that the widget has shown. */
+/**
+ * Every action runs the refresh, which is also what counts the days that the widget has shown.
+ * The library drops a drawing for a widget that is being removed.
+ */
 export async function runWidgetTask(task: WidgetTaskHandlerProps): Promise<void> {
   if (task.widgetInfo.widgetName) {
-    const isRemoved = task.widgetAction === 'WIDGET_DELETED';
-    noteRemoved(task.widgetInfo, isRemoved);
-    if (!isRemoved) return drawAndRefresh(task);
-  } else {
-    // Started by the daily job or a system event, after which alarms may have been lost.
-    rearmAtNextRefresh();
+    noteRemoved(task.widgetInfo, task.widgetAction === 'WIDGET_DELETED');
+    return drawAndRefresh(task);
   }
+  // Started by the daily job or a system event, after which alarms may have been lost.
+  rearmAtNextRefresh();
   await refresh();
 }

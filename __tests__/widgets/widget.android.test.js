@@ -305,6 +305,18 @@ test('a timeline that could not be written is written at the next refresh', asyn
   expect(JSON.parse(device.files.get(TIMELINE_FILE))[0].face.text).toBe(app.quoteOn().text);
 });
 
+test('on a full disk, a change that is taken back is drawn back too', async () => {
+  captureReports();
+  device.widgets = [SMALL];
+  const app = await onboard();
+  fillDiskForFiles();
+  for (const widgetStyleId of [4, 1]) {
+    await app.did(app.changeSettings({ widgetStyleId }));
+    const { backgroundGradient } = device.drawn.get(SMALL.widgetId).light.props;
+    expect(backgroundGradient.from).toBe(cardStyleOf(widgetStyleId).light.from);
+  }
+});
+
 test('a launcher that fails does not keep the timeline from being stored', async () => {
   captureReports();
   const app = await onboard();
