@@ -31,9 +31,8 @@ async function doubleTap(page, control, arrived) {
 test('Taps: two taps on a favorite’s heart remove one favorite', async ({ page, reader }) => {
   await reader.openWith(FAVORITES, '/favorites');
   await doubleTap(page, reader.button('Remove from favorites').first(), () =>
-    expect(reader.rows).toContainText(['Two', 'Three']),
+    expect(reader.rows).toHaveText(['TwoMe', 'ThreeMe']),
   );
-  await expect(reader.rows).toHaveCount(2);
 });
 
 test('Taps: two taps on a reminder’s bin delete one reminder', async ({ page, reader }) => {
