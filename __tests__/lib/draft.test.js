@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { countCharacters, findFaults, looksLikeList, tidyDraft } from '@/lib/library/draft';
 import { draft } from '../support/app';
 
