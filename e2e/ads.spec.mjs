@@ -24,6 +24,8 @@ for (const { name, viewport, scale } of SCREENS) {
           reader.id('heart'),
           reader.button('Share'),
           reader.button('Style'),
+          reader.button('Not for me'),
+          page.getByRole('button', { name: 'about this quote' }),
           reader.button('Previous days'),
           reader.id('tab-today'),
         ];
@@ -44,9 +46,9 @@ for (const { name, viewport, scale } of SCREENS) {
         expect(banner).toMatchObject({ x: (viewport.width - 320) / 2, width: 320, height: 50 });
         expect(before.at(-1).y - (banner.y + banner.height)).toBeGreaterThanOrEqual(16);
         for (const control of controls.slice(0, -1)) {
-          await control.click({ trial: true });
+          await expect(control).toBeInViewport({ ratio: 1 });
           const { y, height } = await control.boundingBox();
-          expect(banner.y - (y + height)).toBeGreaterThanOrEqual(16);
+          expect(area.y - (y + height)).toBeGreaterThanOrEqual(16);
         }
       });
     }

@@ -1,15 +1,7 @@
-import {
-  data,
-  expect,
-  LIBRARY,
-  ownQuoteSql,
-  readerOf,
-  SMALL_PHONE,
-  test,
-  TOPICS,
-} from './support/reader.mjs';
+import { data, expect, ownQuoteSql, readerOf, test, TOPICS } from './support/reader.mjs';
+import { FIRST_DAY, layoutOf, LIVE, liveIn, LONGEST_FIRST, picksSql } from './support/layout.mjs';
 
-test.beforeEach(({ page }) => page.clock.install({ time: '2027-03-01T10:00Z' }));
+test.beforeEach(({ page }) => page.clock.install({ time: FIRST_DAY }));
 
 test.describe('on a Spanish phone', () => {
   test.use({ locale: 'es-419' });
@@ -25,11 +17,12 @@ test.describe('on a Spanish phone', () => {
     await reader.id('onboarding-next').click();
     await reader.id('onboarding-next').click();
     const english = await reader.id('today-original').textContent();
+    const { id, original } = LIVE.find(({ textEn }) => textEn === english);
     await expect(reader.quote).toHaveText(
-      data('translations/es')[LIBRARY.find(({ textEn }) => textEn === english).id],
+      original?.language === 'es' ? original.text : data('translations/es')[id],
     );
     await expect(page.getByRole('heading')).toHaveText(/lunes, 1 de marzo/i);
-    await expect(page.getByText(`1 de ${LIBRARY.length}`)).toBeVisible();
+    await expect(page.getByText(new RegExp(`\\b1 \\w+ ${LIVE.length}\\b`))).toBeVisible();
   });
 });
 
@@ -51,9 +44,8 @@ test('acceptance 2: the quote of 10:00 is still there at 22:00, and a new one co
   await expect(reader.rows).toHaveCount(1);
   await expect(reader.rows).toContainText(`Monday, March 1${morning}`);
   await reader.rows.click();
-  await expect(
-    page.getByText(LIBRARY.find(({ textEn }) => textEn === morning).work, { exact: true }),
-  ).toBeVisible();
+  const { piece, work } = LIVE.find(({ textEn }) => textEn === morning);
+  await expect(page.getByText(piece ?? work, { exact: true })).toBeVisible();
 });
 
 test('Today turns over on return to the foreground', async ({ page, reader }) => {
@@ -69,7 +61,7 @@ test('acceptance 4: hope alone gives all its quotes once, then a new cycle that 
   page,
   reader,
 }) => {
-  const hope = data('quotes/hope').map(({ textEn }) => textEn);
+  const hope = liveIn('hope').map(({ textEn }) => textEn);
   await reader.onboard({ only: 'hope' });
   await reader.tab('mine');
   await page.getByRole('switch').click();
@@ -82,7 +74,7 @@ test('acceptance 4: hope alone gives all its quotes once, then a new cycle that 
   }
   expect([...shown].sort()).toEqual(hope.sort());
   await expect(reader.quote).not.toHaveText(shown.at(-1));
-  await expect(page.getByText(`1 of ${hope.length}`, { exact: true })).toBeVisible();
+  await expect(page.getByText(`1 of ${hope.length} quotes seen`, { exact: true })).toBeVisible();
 });
 
 test('acceptance 5: the last topic cannot be switched off', async ({ page, reader }) => {
@@ -112,54 +104,71 @@ test('acceptance 12: the largest text in the dark theme is enlarged, whole, and 
   page,
   reader,
 }) => {
-  await reader.onboard();
+  await reader.openWith(picksSql([LONGEST_FIRST[LIVE.length >> 1]]));
   await expect(reader.quote).toHaveCSS('color', 'rgb(44, 36, 23)');
+  const before = await layoutOf(page);
   await reader.tab('settings');
   await page.getByRole('radio', { name: 'Dark' }).click();
   const slider = await page.getByRole('slider').boundingBox();
   await page.mouse.click(slider.x + slider.width - 4, slider.y + slider.height / 2);
   await expect(page.getByText('145%')).toBeVisible();
   await reader.tab('today');
-  await expect(reader.quote).toHaveCSS('font-size', '34.8px');
   await expect(reader.quote).toHaveCSS('color', 'rgb(232, 224, 208)');
-  await reader.quote.scrollIntoViewIfNeeded();
-  expect(
-    await reader.quote.evaluate((text) => [
-      text.scrollWidth - text.clientWidth,
-      text.scrollHeight - text.clientHeight,
-    ]),
-  ).toEqual([0, 0]);
+  const { fontSize, whole, problems } = await layoutOf(page);
+  expect(fontSize).toBeGreaterThan(1.2 * before.fontSize);
+  expect({ whole, problems }).toEqual({ whole: true, problems: [] });
 });
 
-for (const [kind, text] of [
-  ['words', 'Many words here. '.repeat(30)],
-  ['one word', 'W'.repeat(500)],
-  ['Hindi', 'धीरे-धीरे रे मना। '.repeat(40)],
-]) {
-  test(`Layout: 500 characters (${kind}) at 145% on 320×568 are whole, and the author can be reached`, async ({
-    page,
-    reader,
-  }) => {
-    await page.setViewportSize(SMALL_PHONE);
-    await reader.standIns({ emptyLibrary: true });
-    await reader.openWith(
-      `${ownQuoteSql(text.slice(0, 500))} UPDATE settings SET text_scale = 1.45`,
-    );
-    await expect(page.getByText('Stand-in banner')).toBeVisible();
-    const author = page.getByText('Me', { exact: true });
-    const [quote, credit, bar] = await Promise.all(
-      [reader.quote, author, reader.button('Previous days')].map((part) => part.boundingBox()),
-    );
-    expect(quote.y).toBeGreaterThan(bar.y + bar.height);
-    expect(quote.x + quote.width).toBeLessThanOrEqual(320 - 16);
-    expect(credit.y).toBeGreaterThan(quote.y + quote.height);
-    expect(await reader.quote.evaluate((words) => words.scrollWidth - words.clientWidth)).toBe(0);
-    await page.mouse.move(160, 300);
-    await page.mouse.wheel(0, 20_000);
-    await expect(author).toBeInViewport({ ratio: 1 });
-    await expect(reader.id('heart')).toBeInViewport({ ratio: 1 });
-  });
-}
+test('the credit opens the detail, with the work and the years, and its author leads to Browse', async ({
+  page,
+  reader,
+}) => {
+  const quote = LIVE.find(
+    ({ author, id }) => author === 'Henry David Thoreau' && data('translations/de')[id],
+  );
+  const work = quote.piece ?? quote.work;
+  await reader.openWith(`${picksSql([quote])} UPDATE settings SET language = 'de';`);
+  await expect(reader.id('today-author')).toHaveText(quote.author);
+  await reader.id('today-author').click();
+  await expect(page.getByText(data('works/de')[work] ?? work, { exact: true })).toBeInViewport();
+  await expect(page.getByText('1817–1862')).toBeInViewport();
+  await expect(reader.button(data('strings/de').style.title)).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('button', { name: quote.author }).click();
+  await expect(page).toHaveURL(/\/browse/);
+  await expect(reader.rows.first()).toContainText(quote.author);
+  await expect(page.getByTestId('tab-today')).toHaveCount(1);
+});
+
+test('Delete leaves the detail without showing "Deleted quote" on the way', async ({
+  page,
+  reader,
+}) => {
+  await reader.openWith(ownQuoteSql('A line of mine'), '/mine');
+  await reader.rows.click();
+  await reader.button('Delete').click();
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      globalThis.flashed ||= document.body.textContent.includes('This quote was deleted');
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('Write a line that matters to you.')).toBeVisible();
+  expect(await page.evaluate(() => globalThis.flashed)).toBe(false);
+});
+
+test('the count is left out when today’s quote is not among those that it counts', async ({
+  page,
+  reader,
+}) => {
+  await reader.openWith(
+    `${picksSql(liveIn('love').slice(0, 1))} UPDATE settings SET selected_topic_ids = '["hope"]';`,
+  );
+  await expect(page.getByText('Stand-in banner')).toBeVisible();
+  await expect(page.getByText('quotes seen')).toHaveCount(0);
+  await reader.passDays(1);
+  await expect(page.getByText(`1 of ${liveIn('hope').length} quotes seen`)).toBeVisible();
+});
 
 test('a second tab is told why it cannot open, and opens once the first is closed', async ({
   page,

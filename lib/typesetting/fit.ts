@@ -146,15 +146,17 @@ export function fitToScreen(
   return typeAt(step, scale, growth);
 }
 
-const BOX_STEP = 0.96;
-const SMALLEST_IN_BOX = 1;
+/** Large type covers about `share` of a box, which leaves it air. Type under `roomy` may fill it. */
+const BOX = { share: 0.33, largest: 88, roomy: 22, smallest: 1, step: 0.96 };
 
-/** Type for a picture, which cannot scroll: the largest, up to `largest`, that is whole in the room. */
-export function fitToBox(words: CardWords, font: FontName, room: Room, largest: number): CardType {
+/** Type for a picture, which cannot scroll: as large as suits its length, and always whole. */
+export function fitToBox(words: CardWords, font: FontName, room: Room): CardType {
   const quote = typesetter(words.text, font, room.width);
   const author = measureAuthor(words.author);
-  const wordLimit = quote.wholeUpTo < CREDIT.size ? largest : quote.wholeUpTo;
-  for (let size = Math.min(largest, wordLimit); ; size *= BOX_STEP) {
+  const covering = Math.sqrt((BOX.share * room.width * room.height) / quote.length);
+  const wordLimit = quote.wholeUpTo < CREDIT.size ? Infinity : quote.wholeUpTo;
+  const largest = Math.min(clamp(covering, BOX.roomy, BOX.largest), wordLimit);
+  for (let size = largest; ; size *= BOX.step) {
     const type = {
       quote: quote.at(size),
       creditSize: Math.min(CREDIT.size, 0.7 * size),
@@ -162,7 +164,7 @@ export function fitToBox(words: CardWords, font: FontName, room: Room, largest: 
     };
     const height =
       heightOf(type.quote) + type.gap + creditHeight([author], type.creditSize, room.width);
-    if (height <= room.height || size <= SMALLEST_IN_BOX) return type;
+    if (height <= room.height || size <= BOX.smallest) return type;
   }
 }
 
