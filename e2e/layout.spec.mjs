@@ -1,9 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import fc from 'fast-check';
 import {
-  installDayTurner,
+  exposeTodayStore,
+  FIRST_DAY,
   layoutOf,
-  layoutsOfDays,
+  layoutsOf,
   LIVE,
   LONGEST_FIRST,
   picksSql,
@@ -15,7 +16,7 @@ const PHONES = [SMALL_PHONE, MIDDLE_PHONE, { width: 390, height: 844 }];
 
 /** `WHOLE_LIBRARY=1` reads every quote, and prints the figures. */
 const { WHOLE_LIBRARY } = process.env;
-const SAMPLE = fc.sample(fc.shuffledSubarray(LIVE, { minLength: 34, maxLength: 34 }), {
+const SAMPLE = fc.sample(fc.shuffledSubarray(LIVE, { minLength: 100, maxLength: 100 }), {
   seed: 1,
   numRuns: 1,
 })[0];
@@ -40,7 +41,10 @@ function textsIn(language) {
 const settingsSql = ({ language = 'en', scale = 1, style = 1, theme = 'light' }) =>
   `UPDATE settings SET language = '${language}', text_scale = ${scale}, card_style_id = ${style}, theme = '${theme}';`;
 
-test.beforeEach(({ page }) => installDayTurner(page));
+test.beforeEach(async ({ page }) => {
+  await page.clock.setSystemTime(FIRST_DAY);
+  await exposeTodayStore(page);
+});
 
 async function openToday(page, reader, sql) {
   await reader.openWith(sql);
@@ -65,20 +69,20 @@ for (const language of ['en', 'de', 'hi', 'ja']) {
       }) => {
         if (WHOLE_LIBRARY) test.setTimeout(900_000);
         await page.setViewportSize(phone);
-        await openToday(page, reader, picksSql(quotes) + settingsSql({ language, scale }));
-        const days = await layoutsOfDays(page, quotes.length);
+        await openToday(page, reader, settingsSql({ language, scale }));
+        const cards = await layoutsOf(page, quotes);
 
-        const count = (holds) => days.filter(holds).length;
-        const whole = count((day) => day.whole);
+        const count = (holds) => cards.filter(holds).length;
+        const whole = count((card) => card.whole);
         if (WHOLE_LIBRARY)
           console.log(
-            `${name}: ${days.length} quotes, ${count((day) => !day.problems.length)} with all in view, ${whole} whole, ${count(endsInStray)} with a stray ending`,
+            `${name}: ${cards.length} quotes, ${count((card) => !card.problems.length)} with all in view, ${whole} whole, ${count(endsInStray)} with a stray ending`,
           );
-        expect(days.map(({ text }) => text)).toEqual(quotes.map(textOf));
-        expect(days.filter(({ problems, banner }) => problems.length || !banner)).toEqual([]);
-        if (language !== 'ja') expect(days.filter(splitsWord)).toEqual([]);
+        expect(cards.map(({ text }) => text)).toEqual(quotes.map(textOf));
+        expect(cards.filter(({ problems, banner }) => problems.length || !banner)).toEqual([]);
+        if (language !== 'ja') expect(cards.filter(splitsWord)).toEqual([]);
         if (phone === MIDDLE_PHONE && scale === 1)
-          expect(whole / days.length).toBeGreaterThanOrEqual(0.97);
+          expect(whole / cards.length).toBeGreaterThanOrEqual(0.97);
       });
     }
   }
@@ -157,7 +161,7 @@ test('Layout: the quote is drawn once, and nothing moves when the count and the 
   });
   await openToday(page, reader, picksSql([LONGEST_FIRST[0]]));
   await expect(page.getByText('quotes seen')).toBeVisible();
-  expect(await page.evaluate(() => globalThis.places.size)).toBe(1);
+  expect(await page.evaluate(() => [...globalThis.places])).toHaveLength(1);
 });
 
 for (const language of ['de', 'pt', 'es', 'vi', 'id', 'hi']) {
@@ -165,6 +169,7 @@ for (const language of ['de', 'pt', 'es', 'vi', 'id', 'hi']) {
     page,
     reader,
   }) => {
+    await page.clock.setSystemTime('2027-09-23T10:00Z');
     await openToday(page, reader, settingsSql({ language, scale: 1.45 }));
     const cutTexts = () =>
       page.getByRole('heading').evaluate((date) => {
@@ -175,10 +180,8 @@ for (const language of ['de', 'pt', 'es', 'vi', 'id', 'hi']) {
           )
           .map((text) => text.textContent);
       });
-    // To the last week of September.
-    await page.evaluate(() => globalThis.turnDay(206));
     for (let day = 0; day < 7; day++) {
-      await page.evaluate(() => globalThis.turnDay());
+      await reader.passDays(1);
       for (const width of [320, 390, 460]) {
         await page.setViewportSize({ width, height: 740 });
         await expect.poll(cutTexts).toEqual([]);
@@ -193,10 +196,10 @@ for (const language of ['ko', 'zh', 'ja', 'en']) {
     reader,
   }) => {
     await page.setViewportSize(MIDDLE_PHONE);
-    await openToday(page, reader, picksSql(SAMPLE) + settingsSql({ language }));
-    const days = await layoutsOfDays(page, SAMPLE.length);
-    expect(days.filter(endsInStray)).toEqual([]);
-    if (language === 'ko') expect(days.filter(splitsWord)).toEqual([]);
+    await openToday(page, reader, settingsSql({ language }));
+    const cards = await layoutsOf(page, SAMPLE);
+    expect(cards.filter(endsInStray)).toEqual([]);
+    if (language === 'ko') expect(cards.filter(splitsWord)).toEqual([]);
   });
 }
 

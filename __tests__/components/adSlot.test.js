@@ -9,7 +9,7 @@ jest.mock('expo-router', () => ({ useIsFocused: () => mockFocused }));
 jest.mock('@/lib/ads/adBanner', () => ({ adBanner: jest.fn() }));
 
 const banner = <Text>Banner</Text>;
-const slot = () => <AdSlot placement="today" />;
+const slot = () => <AdSlot placement="today" captionColor="#000000" />;
 const after = (ms) => () => new Promise((resolve) => setTimeout(resolve, ms, banner));
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const expectCollapsed = () =>
@@ -60,7 +60,7 @@ test.each([
   ['throws', Crashing, true],
   ['crashes while drawing', async () => <Crashing />, true],
 ])(
-  'a network that %s leaves the slot collapsed, and is not asked again',
+  'a network that %s leaves the slot collapsed, and is not asked again during the visit',
   async (_, network, reported) => {
     const reports = captureReports();
     adBanner.mockImplementation(network);
@@ -84,6 +84,17 @@ test('an answer after the reader has left is dropped, and the next visit asks af
   await pass(600);
   expect(screen.getByText('Banner')).toBeOnTheScreen();
   expect(adBanner).toHaveBeenCalledTimes(2);
+});
+
+test('after a failure, the next visit asks again', async () => {
+  captureReports();
+  adBanner.mockRejectedValueOnce(new RangeError()).mockImplementation(after(100));
+  render(slot());
+  await pass(5000);
+  focus(false);
+  focus(true);
+  await pass(200);
+  expect(screen.getByText('Banner')).toBeOnTheScreen();
 });
 
 test('nothing is asked in the background', async () => {

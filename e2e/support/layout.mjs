@@ -78,30 +78,34 @@ function inspect() {
 /** `problems` names whatever is out of view or overlapped; `whole` is false if the words scroll. */
 export const layoutOf = (page) => page.evaluate(inspect);
 
-/** Lets the page turn its own days, which is far quicker than Playwright's clock. */
-export function installDayTurner(page) {
-  return page.addInitScript((firstDay) => {
-    const realNow = Date.now;
-    let ahead = Date.parse(firstDay) - realNow();
-    Date.now = () => realNow() + ahead;
-    globalThis.turnDay = (days = 1) =>
-      new Promise((resolve) => {
-        const date = document.querySelector('[role="heading"]');
-        const observer = new MutationObserver(() => resolve(observer.disconnect()));
-        observer.observe(date, { characterData: true, childList: true, subtree: true });
-        ahead += days * 86_400_000;
-        document.dispatchEvent(new Event('visibilitychange'));
-      });
-  }, FIRST_DAY);
+/** Call before the app opens. Finds Today's store among the bundle's modules, for `layoutsOf`. */
+export function exposeTodayStore(page) {
+  return page.addInitScript(() => {
+    let define;
+    const defineAndNote = (factory, id, ...rest) => {
+      if (String(factory).includes('"refreshState"'))
+        globalThis.todayStore = () => globalThis.__r(id).refreshState;
+      define(factory, id, ...rest);
+    };
+    Object.defineProperty(globalThis, '__d', {
+      get: () => define && defineAndNote,
+      set: (metros) => (define = metros),
+    });
+  });
 }
 
-/** Today's layout on each of that many days, starting with the one in view. */
-export function layoutsOfDays(page, days) {
+/**
+ * Today's layout with each of these quotes. They are put straight into its store, since turning a
+ * day for each would take an hour over the whole library.
+ */
+export function layoutsOf(page, quotes) {
   return page.evaluate(`(async () => {
     const inspect = ${inspect};
-    const layouts = [inspect()];
-    while (layouts.length < ${days}) {
-      await turnDay();
+    const layouts = [];
+    for (const id of ${JSON.stringify(quotes.map(({ id }) => id))}) {
+      const todayPick = { ref: 'lib:' + id };
+      todayStore().setState(({ daily }) => ({ daily: { ...daily, todayPick } }));
+      await scheduler.yield();
       layouts.push(inspect());
     }
     return layouts;
