@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import appConfig from '@/app.config';
 import { CARD_STYLES } from '@/constants/cardStyles';
 import { PALETTES } from '@/constants/colors';
 import { needsSystemFont, TYPEFACES } from '@/constants/typography';
@@ -47,16 +46,16 @@ describe('fonts', () => {
   // fontkit needs Node's decoder; Expo's knows only UTF-8.
   globalThis.TextDecoder = require('node:util').TextDecoder;
   const { create } = require('fontkit');
-  const [, { fonts }] = appConfig.plugins.find((plugin) => plugin[0] === 'react-native-android-widget');
   const texts = ['vi', 'es', 'pt', 'fr', 'de', 'id'].flatMap((language) => [
     ...Object.values(require(`@/data/translations/${language}.json`)),
     ...Object.values(require(`@/data/authors/${language}.json`)),
+    ...Object.values(require(`@/data/works/${language}.json`)),
     JSON.stringify(require(`@/data/strings/${language}.json`)),
   ]);
-  const latin = [...texts, ...BUNDLED_QUOTES.flatMap(({ textEn, author, work }) => [textEn, author, work])].join('');
+  const latin = [...texts, ...BUNDLED_QUOTES.flatMap(({ textEn, author, work, piece }) => [textEn, author, work, piece])].join('');
 
-  test.each(Object.keys(TYPEFACES))('%s is in the widget too, and has every Latin-script character used', (name) => {
-    const font = create(readFileSync(join(__dirname, '../..', fonts.find((file) => file.endsWith(`/${name}.ttf`)))));
+  test.each(Object.keys(TYPEFACES))('%s has every Latin-script character used', (name) => {
+    const font = create(readFileSync(join(__dirname, `../../assets/generated/${name}.ttf`)));
     const missing = [...new Set(latin + latin.toUpperCase())].filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)));
     expect(missing).toEqual([]);
   });

@@ -72,5 +72,5 @@ export function FadingScroll({ colors, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   shrink: { flexGrow: 0, flexShrink: 1 },
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  more: { bottom: -12, alignItems: 'center' },
+  more: { bottom: -10, alignItems: 'center' },
 });

@@ -78,7 +78,8 @@ export function ReadingCard({
         </View>
       </View>
       <FadingScroll key={quote.ref} colors={colors}>
-        <View style={styles.gutters}>
+        {/* The gap above the credit is in here, since large letters hang below their line. */}
+        <View style={[styles.gutters, { paddingBottom: type.gap - CREDIT_PADDING / 2 }]}>
           {quote.topicId && (
             <View style={[styles.topic, pillOn(colors), { alignSelf }]}>
               <CreditText note size={topicSize(type.creditSize)} style={{ color: colors.accent }}>
@@ -107,7 +108,7 @@ export function ReadingCard({
           ) : null}
         </View>
       </FadingScroll>
-      <View style={[styles.gutters, { marginTop: type.gap - CREDIT_PADDING / 2 }]}>
+      <View style={styles.gutters}>
         <CardCredit
           author={quote.author}
           notes={notes}
