@@ -14,13 +14,13 @@ export const WIDGET_SIZES = {
     iosFamily: 'systemMedium',
     android: { name: 'DailyQuoteMedium', columns: 4, rows: 2 },
     frame: { width: 320, height: 150 },
-    metrics: { text: 15, credit: 11, gap: 4, paddingX: 16, paddingY: 7, details: false },
+    metrics: { text: 16, credit: 11, gap: 4, paddingX: 16, paddingY: 7, details: false },
   },
   large: {
     iosFamily: 'systemLarge',
     android: { name: 'DailyQuoteLarge', columns: 4, rows: 4 },
     frame: { width: 320, height: 330 },
-    metrics: { text: 20, credit: 13, gap: 12, paddingX: 20, paddingY: 14, details: true },
+    metrics: { text: 22, credit: 13, gap: 12, paddingX: 20, paddingY: 14, details: true },
   },
   lockScreen: {
     iosFamily: 'accessoryRectangular',

@@ -43,7 +43,7 @@ test('Widget: whatever the words, style and room, the author stays inside the fr
 test('the text size depends on the widget’s size and style, never on the quote', () => {
   for (const [at, size] of HOME_SIZES.entries())
     for (const quote of Object.values(SAMPLES))
-      expect(byRole(layOut(quote, WIDGET_SIZES[size].frame)).quote.fontSize).toBe([13, 15, 20][at]);
+      expect(byRole(layOut(quote, WIDGET_SIZES[size].frame)).quote.fontSize).toBe([13, 16, 22][at]);
   const script = CARD_STYLES.find(({ fontFamily }) => fontFamily.startsWith('DancingScript'));
   expect(byRole(layOut(SAMPLES.short, small.frame, script)).quote.fontSize).toBeGreaterThan(13);
 });
@@ -82,4 +82,10 @@ test('a tall, narrow widget keeps the small text, and one too low still shows th
   expect(byRole(layOut(SAMPLES.short, { width: 160, height: 330 })).quote.fontSize).toBe(13);
   const { blocks } = layOut(SAMPLES.own, { width: 10, height: 40 });
   expect(blocks.map(({ maxLines }) => maxLines)).toEqual([1, 1]);
+});
+
+test('Widget: a launcher that reports 0×0 gets the layout of 150×150', () => {
+  expect(layOut(SAMPLES.short, { width: 0, height: 0 })).toEqual(
+    layOut(SAMPLES.short, { width: 150, height: 150 }),
+  );
 });

@@ -15,7 +15,7 @@ test('Settings previews the widget as this system draws it, and says how to add 
     expect(quote.style).toMatchObject({
       fontFamily: 'ui-serif',
       fontStyle: 'italic',
-      fontSize: 15,
+      fontSize: 16,
     });
     expect(screen.getByText(/hold your Home Screen/)).toBeTruthy();
     expect(screen.getByText(/For the Lock Screen/)).toBeTruthy();

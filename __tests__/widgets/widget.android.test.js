@@ -179,8 +179,8 @@ test('a change of language, theme or widget style reaches every size at once', a
   );
   for (const [widget, fontSize] of [
     [SMALL, 13],
-    [MEDIUM, 15],
-    [LARGE, 20],
+    [MEDIUM, 16],
+    [LARGE, 22],
   ]) {
     const { props, children } = device.drawn.get(widget.widgetId).light;
     expect(props.backgroundGradient.from).toBe(cardStyleOf(9).dark.from);
@@ -241,7 +241,7 @@ test('a widget that is resized is drawn for its new room', async () => {
   device.widgets = [SMALL];
   await onboard();
   await headlessTask()({ ...SMALL, width: 320, height: 330 }, 'WIDGET_RESIZED');
-  expect(device.drawn.get(1).light.children[0].props.fontSize).toBe(20);
+  expect(device.drawn.get(1).light.children[0].props.fontSize).toBe(22);
 });
 
 test('Widget: after a flight west it is yesterday’s date again, and that quote is drawn', async () => {

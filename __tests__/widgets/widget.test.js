@@ -11,7 +11,7 @@ import { faceOf, firstReleaseEntry, LOOKS, SAMPLES } from '../support/widgetSamp
 
 const LIBRARY = dirname(require.resolve('expo-widgets/package.json'));
 const BUNDLE = join(LIBRARY, 'bundle/build/ExpoWidgets.bundle');
-const TEXT_SIZES = { systemSmall: 13, systemMedium: 15, systemLarge: 20 };
+const TEXT_SIZES = { systemSmall: 13, systemMedium: 16, systemLarge: 22 };
 const LOCK_SCREEN = {
   widgetFamily: 'accessoryRectangular',
   widgetRenderingMode: 'vibrant',
