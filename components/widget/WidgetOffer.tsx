@@ -27,7 +27,7 @@ function OfferLine(): ReactElement {
     <View testID="widget-offer" style={[usePanelStyle(), styles.line]}>
       <Touchable style={styles.offer} onPress={() => void add()}>
         <Icon name="widgets-outline" size={20} color={gold} />
-        <Text variant="small" maxScale={1.3} style={styles.words}>
+        <Text variant="small" maxScale={1.15} style={styles.words}>
           {t('widget.offer')}
         </Text>
       </Touchable>
