@@ -13,7 +13,9 @@ test.describe('on a Spanish phone', () => {
     await page.goto('/');
     await expect(reader.id('language-es')).toBeChecked();
     await reader.id('onboarding-next').click();
-    await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(18);
+    await expect(
+      page.getByTestId(/^topic-/).and(page.getByRole('checkbox', { checked: true })),
+    ).toHaveCount(18);
     await reader.id('onboarding-next').click();
     await reader.id('onboarding-next').click();
     const english = await reader.id('today-original').textContent();

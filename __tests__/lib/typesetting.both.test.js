@@ -90,6 +90,10 @@ describe('line breaks', () => {
     ]);
   });
 
+  test('Type: a Japanese phrase too long for a line leaves no single character', () => {
+    expect(runsOf('庭を耕さなければならない。')).toEqual(['庭を', '耕さなければ', 'ならない。']);
+  });
+
   test('Type: Korean breaks between words', () => {
     const text = '희망은 깨어 있는 꿈이다';
     if (Platform.OS === 'ios')

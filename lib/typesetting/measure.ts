@@ -1,5 +1,5 @@
 import { LETTER_WIDTHS, TYPEFACES, type FontName } from '@/constants/typography';
-import { scriptOf, shortClauses, type Script } from './script';
+import { LONGEST_PHRASE, scriptOf, shortClauses, type Script } from './script';
 
 /** A run that no line ends in. Widths are in ems; `space` is what follows it on the same line. */
 type Word = { width: number; space: number };
@@ -9,10 +9,8 @@ export type Measured = { script: Script; paragraphs: Word[][]; length: number; w
 
 const SYSTEM_LETTER_WIDTH = 0.6;
 
-/** Phrases are only guessed at here. One that seems longer is several, or may be split. */
-const LONGEST_PHRASE = 8;
-
 const WORDS = /[^ \-—]*[-—]* */g;
+/** Only a guess, which is enough to count lines. */
 const JAPANESE_PHRASES = /[^ぁ-ゟ、。！？]*[ぁ-ゟ]*[、。！？」』]*/g;
 const CHINESE_CHARACTERS = /.[，。、；：！？”’」』》）]*/gu;
 
