@@ -141,10 +141,12 @@ for (const language of ['de', 'hi']) {
   });
 }
 
-test('Layout: the quote is drawn once, and nothing moves when the count and the banner come', async ({
+test('Layout: the quote is drawn once, and nothing moves when the count, the banner and the other fonts come', async ({
   page,
   reader,
 }) => {
+  // Slow fonts, so that a frame drawn without them cannot be missed.
+  await page.route('**/*.ttf', (route) => setTimeout(() => route.continue().catch(() => {}), 200));
   await page.addInitScript(() => {
     globalThis.places = new Set();
     const note = () => {
@@ -161,6 +163,7 @@ test('Layout: the quote is drawn once, and nothing moves when the count and the 
   });
   await openToday(page, reader, picksSql([LONGEST_FIRST[0]]));
   await expect(page.getByText('quotes seen')).toBeVisible();
+  await page.waitForLoadState('networkidle');
   expect(await page.evaluate(() => [...globalThis.places])).toHaveLength(1);
 });
 

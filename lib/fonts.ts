@@ -1,6 +1,6 @@
-import { loadAsync } from 'expo-font';
 import { cardStyleOf } from '@/constants/cardStyles';
 import { FONT_FILES } from '@/constants/fontFiles';
+import { loadFontFiles } from './loadFontFiles';
 import type { Settings } from './settings';
 import { report } from './report';
 
@@ -8,7 +8,9 @@ type FontFile = keyof typeof FONT_FILES;
 
 /** Never rejects: without its font, text is still drawn in the system's. */
 function loadFonts(names: FontFile[]): Promise<void> {
-  return loadAsync(Object.fromEntries(names.map((name) => [name, FONT_FILES[name]]))).catch(report);
+  return loadFontFiles(Object.fromEntries(names.map((name) => [name, FONT_FILES[name]]))).catch(
+    report,
+  );
 }
 
 export function loadInterfaceFonts(): Promise<void> {

@@ -7,7 +7,7 @@ import { fitToBox, magnify, type Room } from '@/lib/typesetting/fit';
 import { CreditText, QuoteText } from './CardLines';
 
 /** The quotation mark sits at the top of its line, whose empty part hangs over the words. */
-const MARK = { height: 36, fontSize: 60, lineHeight: 72 };
+const MARK = { height: 42, fontSize: 60, lineHeight: 72 };
 
 type Props = {
   quote: Pick<Quote, 'text' | 'author'>;

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 // By path: the package's entry would bring an HTML parser and four more models.
 import { model } from '@/node_modules/budoux/dist/data/models/ja';
 import { Parser } from '@/node_modules/budoux/dist/parser';
-import { LONGEST_PHRASE, scriptOf, shortClauses, type Script } from './script';
+import { scriptOf, shortClauses, type Script } from './script';
 import type { LineBreakOptions, LineBreakProps } from './types';
 
 const WORD_JOINER = '\u2060';
@@ -14,7 +14,8 @@ const CJK_GAPS =
 const SHORT_ENDING = /(\s\S{1,7}) (\S{1,5})$/;
 const LAST_CHARACTERS = /[\u4e00-\u9fff]{2,3}[^\u4e00-\u9fff]{0,3}$/;
 
-const PHRASE_ENDING = 5;
+/** In characters. */
+const PHRASE = { longest: 8, ending: 5 };
 
 let japanese: Parser | undefined;
 
@@ -22,8 +23,8 @@ const keepWhole = (run: string): string => run.replace(CJK_GAPS, `$1${WORD_JOINE
 
 /** A phrase that is wider than a line would be broken at its very end, so it may break earlier. */
 function splitIfLong(phrase: string): string[] {
-  if (phrase.length <= LONGEST_PHRASE) return [phrase];
-  return [...splitIfLong(phrase.slice(0, -PHRASE_ENDING)), phrase.slice(-PHRASE_ENDING)];
+  if (phrase.length <= PHRASE.longest) return [phrase];
+  return [...splitIfLong(phrase.slice(0, -PHRASE.ending)), phrase.slice(-PHRASE.ending)];
 }
 
 function withJoiners(text: string, script: Script): string {

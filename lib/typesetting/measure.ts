@@ -1,5 +1,5 @@
 import { LETTER_WIDTHS, TYPEFACES, type FontName } from '@/constants/typography';
-import { LONGEST_PHRASE, scriptOf, shortClauses, type Script } from './script';
+import { scriptOf, shortClauses, type Script } from './script';
 
 /** A run that no line ends in. Widths are in ems; `space` is what follows it on the same line. */
 type Word = { width: number; space: number };
@@ -8,6 +8,9 @@ type Word = { width: number; space: number };
 export type Measured = { script: Script; paragraphs: Word[][]; length: number; widestWord: number };
 
 const SYSTEM_LETTER_WIDTH = 0.6;
+
+/** In characters. A Japanese phrase that seems longer is usually several. */
+const LONGEST_PHRASE = 11;
 
 const WORDS = /[^ \-—]*[-—]* */g;
 /** Only a guess, which is enough to count lines. */

@@ -11,9 +11,6 @@ export function scriptOf(text: string): Script {
   return /[\u0900-\u097f]/.test(text) ? 'devanagari' : 'other';
 }
 
-/** In characters. Type is sized to keep a Japanese phrase this long whole. */
-export const LONGEST_PHRASE = 8;
-
 const CLAUSES = /[^，。、；：！？\n]*[，。、；：！？”’」』》）]*\n?/g;
 const SHORT_CLAUSE = 9;
 
