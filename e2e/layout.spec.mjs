@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   exposeTodayStore,
   FIRST_DAY,
@@ -15,7 +15,7 @@ const MIDDLE_PHONE = { width: 360, height: 740 };
 const PHONES = [SMALL_PHONE, MIDDLE_PHONE, { width: 390, height: 844 }];
 
 /** `WHOLE_LIBRARY=1` reads every quote, and prints the figures. */
-const { WHOLE_LIBRARY } = process.env;
+const WHOLE_LIBRARY = process.env.WHOLE_LIBRARY;
 const SAMPLE = fc.sample(fc.shuffledSubarray(LIVE, { minLength: 100, maxLength: 100 }), {
   seed: 1,
   numRuns: 1,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 import { TEXT_SCALES, TYPEFACES } from '@/constants/typography';
 import { BUNDLED_QUOTES } from '@/lib/library/bundled';
