@@ -97,7 +97,7 @@ describe.each(LANGUAGE_CODES.slice(1))('%s', (language) => {
 
   test('has all the interface text, translated, with the same placeholders', () => {
     const [english, own] = [stringsOf('en'), stringsOf(language)];
-    const placeholders = (strings) => Object.entries(strings).map(([key, text]) => [key, text.match(/{{\w+}}/g)?.sort()]).sort();
+    const placeholders = (strings) => Object.entries(strings).map(([key, text]) => [key, text.match(/{{.+?}}/g)?.sort()]).sort();
     expect(placeholders(own)).toEqual(placeholders(english));
     const sentences = Object.keys(english).filter((key) => english[key].split(' ').length > 2);
     expect(sentences.filter((key) => own[key] === english[key])).toEqual([]);
