@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { RestoreLink } from '@/components/backup/RestoreLink';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { ReminderStep } from '@/components/onboarding/ReminderStep';
 import { StepFrame } from '@/components/onboarding/StepFrame';
 import { LanguageList } from '@/components/settings/LanguageList';
@@ -25,7 +25,9 @@ export default function Onboarding(): ReactElement {
       onNext={step === 'reminder' ? finish : () => setIndex(index + 1)}
     >
       {step === 'language' && <LanguageList />}
-      {step === 'language' && <RestoreLink />}
+      {step === 'language' && (
+        <RestoreButton testID="onboarding-restore" label={t('backup.restoreLink')} />
+      )}
       {step === 'topics' && <TopicGrid />}
       {step === 'reminder' && <ReminderStep moveOn={finish} />}
     </StepFrame>

@@ -10,11 +10,11 @@ export function uses24HourClock(): boolean {
   );
 }
 
-/** "Wednesday, January 6" */
-export function formatDate(date: LocalDate, language: Language): string {
+/** "Wednesday, January 6", or with the year, "January 6, 2027". */
+export function formatDate(date: LocalDate, language: Language, withYear = false): string {
   return new Date(`${date}T12:00Z`).toLocaleDateString(LANGUAGES[language].locale, {
     timeZone: 'UTC',
-    weekday: 'long',
+    ...(withYear ? { year: 'numeric' } : { weekday: 'long' }),
     month: 'long',
     day: 'numeric',
   });

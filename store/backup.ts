@@ -1,28 +1,18 @@
 import { MAX_BACKUP_MB, type Backup, type BackupRefusal } from '@/lib/backup/types';
 import { now } from '@/lib/clock';
 import { transaction } from '@/lib/db/connection';
-import { writeSettings } from '@/lib/db/settings';
 import { sendJsonFile } from '@/lib/files/device';
 import { pickTextFile } from '@/lib/files/pickTextFile';
 import { exceedsMegabytes } from '@/lib/files/size';
 import { refreshState } from '@/lib/refresh';
 import { report } from '@/lib/report';
-import type { Settings } from '@/lib/settings';
 import { loadStores } from './load';
 import { showMessage } from './overlays';
 import { askPermission } from './reminders';
 import { save } from './save';
-import { showSettings } from './settings';
+import { saveSettingsSilently } from './settings';
 
 const loadBackupCode = (): Promise<typeof import('@/lib/backup')> => import('@/lib/backup');
-
-/** For bookkeeping that the reader did not ask for: on a full disk it holds until the app ends. */
-async function remember(change: Partial<Settings>): Promise<void> {
-  await transaction((db) => writeSettings(db, change)).catch(report);
-  await showSettings(change);
-}
-
-export const noteBackupHintShown = (): Promise<void> => remember({ backupHintShown: true });
 
 /** Hands a backup to the system's share dialog. The result is true if it got there. */
 export async function saveBackup(): Promise<boolean> {
@@ -42,7 +32,7 @@ export async function saveBackup(): Promise<boolean> {
     showMessage('backup.saveFailed');
     return false;
   }
-  await remember({ lastBackupDate: savedOn });
+  await saveSettingsSilently({ lastBackupDate: savedOn });
   return true;
 }
 

@@ -4,6 +4,7 @@ import { transaction } from '@/lib/db/connection';
 import { writeSettings } from '@/lib/db/settings';
 import { loadCardFonts } from '@/lib/fonts';
 import { ENGLISH_PACK, loadLanguagePack, type LanguagePack } from '@/lib/library/languagePack';
+import { report } from '@/lib/report';
 import { defaultSettings, type Settings } from '@/lib/settings';
 import { showMessage } from './overlays';
 import { save } from './save';
@@ -29,6 +30,12 @@ async function applyChange(change: Partial<Settings>): Promise<void> {
 
 export function changeSettings(change: Partial<Settings>): Promise<boolean> {
   return save(() => applyChange(change));
+}
+
+/** For bookkeeping that the reader did not ask for. On a full disk it holds until the app ends. */
+export async function saveSettingsSilently(change: Partial<Settings>): Promise<void> {
+  await transaction((db) => writeSettings(db, change)).catch(report);
+  useSettings.setState(change);
 }
 
 export function toggleTopic(topicId: TopicId): Promise<boolean> {

@@ -100,7 +100,7 @@ test('Today: the heart, both sheets, the detail, "Not for me" and History', asyn
 
   device.time += DAY;
   await phone.pass(10_000);
-  expectToSee('Tuesday, March 2', 'Get each day’s quote on your home screen');
+  expectToSee('Tuesday, March 2', english.widget.offer);
   expect(todaysQuote()).not.toBe(first.text);
   await press('Previous days');
   expectToSee('Monday, March 1', first.author, english.history.onlySeen);

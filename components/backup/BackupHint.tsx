@@ -2,10 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { useVisiting } from '@/hooks/useVisiting';
-import { noteBackupHintShown } from '@/store/backup';
 import { useFavorites } from '@/store/favorites';
 import { useOwnQuotes } from '@/store/ownQuotes';
-import { useSettings } from '@/store/settings';
+import { saveSettingsSilently, useSettings } from '@/store/settings';
 import { IconButton } from '../ui/IconButton';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
@@ -28,7 +27,7 @@ export function BackupHint(): ReactElement | null {
   if (stage === 'open' && !fits) setStage('closed');
 
   useEffect(() => {
-    if (stage === 'open') void noteBackupHintShown();
+    if (stage === 'open') void saveSettingsSilently({ backupHintShown: true });
   }, [stage]);
 
   if (stage !== 'open') return null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useDateFormats } from '@/hooks/useDateFormats';
 import { useText } from '@/hooks/useText';
-import { formatSavedOn } from '@/lib/backup/formatSavedOn';
 import { damagedTables } from '@/lib/db/selectRows';
 import { useSettings } from '@/store/settings';
 import { Row } from '../ui/Row';
@@ -10,9 +10,10 @@ import { SaveBackupButton } from './SaveBackupButton';
 
 export function BackupSettings(): ReactElement {
   const t = useText();
-  const { lastBackupDate, language } = useSettings();
+  const { dateWithYear } = useDateFormats();
+  const lastBackupDate = useSettings((settings) => settings.lastBackupDate);
   const damaged = useStore(damagedTables, (tables) => tables.size > 0);
-  const date = lastBackupDate && formatSavedOn(lastBackupDate, language);
+  const date = lastBackupDate && dateWithYear(lastBackupDate);
   return (
     <>
       {damaged && <Row icon="alert-circle-outline" label={t('problem.damaged')} />}

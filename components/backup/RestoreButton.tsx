@@ -5,7 +5,7 @@ import { openBackup } from '@/store/backup';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { RestoreDialog } from './RestoreDialog';
-import { Working } from './Working';
+import { Spinner } from '../ui/Spinner';
 
 type Props = { label: string; testID: string };
 
@@ -18,7 +18,7 @@ export function RestoreButton({ label, testID }: Props): ReactElement {
     if (opened) setFile(opened);
   }
 
-  if (file === 'reading') return <Working label={t('backup.reading')} />;
+  if (file === 'reading') return <Spinner label={t('backup.reading')} />;
   return (
     <>
       {file && 'refused' in file && (

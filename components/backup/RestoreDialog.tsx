@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormats } from '@/hooks/useDateFormats';
 import { useText } from '@/hooks/useText';
-import { formatSavedOn } from '@/lib/backup/formatSavedOn';
 import type { Backup } from '@/lib/backup/types';
 import { damagedTables } from '@/lib/db/selectRows';
 import { restoreBackup } from '@/store/backup';
@@ -9,12 +9,13 @@ import { useSettings } from '@/store/settings';
 import { Dialog } from '../ui/Dialog';
 import { ErrorText } from '../ui/ErrorText';
 import { Text } from '../ui/Text';
-import { Working } from './Working';
+import { Spinner } from '../ui/Spinner';
 
 type Props = { backup: Backup; onClose: () => void };
 
 export function RestoreDialog({ backup, onClose }: Props): ReactElement {
   const t = useText();
+  const { dateWithYear } = useDateFormats();
   const language = useSettings((settings) => settings.language);
   const [stage, setStage] = useState<'asking' | 'restoring' | 'restoreFailed' | 'restoreDamaged'>(
     'asking',
@@ -45,7 +46,7 @@ export function RestoreDialog({ backup, onClose }: Props): ReactElement {
   return (
     <Dialog
       title={t('backup.previewTitle')}
-      message={t('backup.savedOn', { date: formatSavedOn(backup.savedOn, language) })}
+      message={t('backup.savedOn', { date: dateWithYear(backup.savedOn) })}
       confirm={confirm}
       cancel={cancel}
     >
@@ -63,7 +64,7 @@ export function RestoreDialog({ backup, onClose }: Props): ReactElement {
       <Text variant="small" tone="muted">
         {`${t('backup.merges')} ${t('backup.replaces')}`}
       </Text>
-      {stage === 'restoring' && <Working label={t('backup.restoring')} />}
+      {stage === 'restoring' && <Spinner label={t('backup.restoring')} />}
       {stage !== 'restoring' && stage !== 'asking' && <ErrorText>{t(`backup.${stage}`)}</ErrorText>}
     </Dialog>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useText } from '@/hooks/useText';
 import { saveBackup } from '@/store/backup';
 import { Button } from '../ui/Button';
-import { Working } from './Working';
+import { Spinner } from '../ui/Spinner';
 
 /** Keep it out of dialogs: iOS freezes if a Modal goes away under the share dialog. */
 export function SaveBackupButton({ testID }: { testID?: string }): ReactElement {
@@ -14,6 +14,6 @@ export function SaveBackupButton({ testID }: { testID?: string }): ReactElement 
     void saveBackup().finally(() => setWorking(false));
   }
 
-  if (working) return <Working label={t('backup.preparing')} />;
+  if (working) return <Spinner label={t('backup.preparing')} />;
   return <Button kind="plain" testID={testID} label={t('backup.save')} onPress={start} />;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImportState } from '@/hooks/useImport';
 import { useText } from '@/hooks/useText';
-import { Working } from '../backup/Working';
+import { Spinner } from '../ui/Spinner';
 import { Button } from '../ui/Button';
 import { ProgressLine } from '../ui/ProgressLine';
 
@@ -30,7 +30,7 @@ export function ImportFooter({ stage, progress, preview, save }: Props): ReactEl
         />
       ) : (
         <View style={styles.work}>
-          <Working label={t(WORK_LABELS[stage])} />
+          <Spinner label={t(WORK_LABELS[stage])} />
           {progress !== undefined && (
             <View style={styles.progress}>
               <ProgressLine label={t('import.checking')} value={progress} total={100} />

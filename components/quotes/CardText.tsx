@@ -18,8 +18,6 @@ type Props = {
   marked?: boolean;
   /** Called once the words are drawn, and whole. */
   onFitted?: () => void;
-  /** Unused: the words are always whole. */
-  maxLines?: number;
 };
 
 /** A quote and its author, sized to the box that they are in: for previews and images. */

@@ -9,9 +9,9 @@ import type { OwnQuote } from '@/lib/library/quotes';
 import { Screen, ScrollBody } from '../layout/Screen';
 import { TopicOffNote } from '../steering/TopicOffNote';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { DiscardDialog } from './DiscardDialog';
 import { DraftField } from './DraftField';
 import { TopicChips } from './TopicChips';
 
@@ -80,15 +80,7 @@ export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement
           />
         </ScrollBody>
       </Screen>
-      {guard.asking && (
-        <Dialog
-          destructive
-          title={t('editor.discardTitle')}
-          message={t('editor.discardHint')}
-          confirm={{ label: t('editor.discard'), onPress: guard.leave }}
-          cancel={{ label: t('editor.keepEditing'), onPress: guard.stay }}
-        />
-      )}
+      {guard.asking && <DiscardDialog {...guard} />}
     </KeyboardAvoidingView>
   );
 }

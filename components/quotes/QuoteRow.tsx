@@ -41,12 +41,7 @@ export function QuoteRow({
             {heading}
           </Text>
         ) : null}
-        <Text
-          variant="listQuote"
-          tone={quote ? 'text' : 'muted'}
-
-          numberOfLines={maxLines}
-        >
+        <Text variant="listQuote" tone={quote ? 'text' : 'muted'} numberOfLines={maxLines}>
           {quote?.text ?? t('quote.deleted')}
         </Text>
         {quote && (

@@ -49,12 +49,7 @@ export function StyleCarousel({ quote, slide, setSlide }: Props): ReactElement {
 
   const preview = ({ item: cardStyle }: { item: CardStyle }): ReactElement => (
     <CardBackground colors={cardStyle[scheme]} style={styles.preview}>
-      <CardText
-        quote={{ text: quote.text, author: quote.author }}
-        cardStyle={cardStyle}
-        scale={scale}
-        maxLines={Math.max(1, Math.floor((height - 40) / (38 * scale)) - 1)}
-      />
+      <CardText quote={quote} cardStyle={cardStyle} scale={scale} />
     </CardBackground>
   );
 

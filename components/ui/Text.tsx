@@ -21,9 +21,7 @@ const VARIANTS = {
     lineHeight: 30,
     maxScale: 1.45,
   },
-  quote: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 24, lineHeight: 38 },
   listQuote: { fontFamily: 'PlayfairDisplay_400Regular', fontSize: 17, lineHeight: 26 },
-  original: { fontFamily: 'PlayfairDisplay_400Regular_Italic', fontSize: 16, lineHeight: 24 },
   author: {
     fontFamily: 'Inter_400Regular',
     fontSize: 13,

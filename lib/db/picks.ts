@@ -46,6 +46,11 @@ export async function readCertainPick(
   return repeatsReplaced ? undefined : pick;
 }
 
+/** Whether the reader had a quote before this date, however long ago. */
+export async function hasEarlierDay(db: Database, date: LocalDate): Promise<boolean> {
+  return (await selectPicks(db, 'WHERE date < ? LIMIT 1', [date])).length > 0;
+}
+
 export async function deletePicks(db: Database, dates: LocalDate[]): Promise<void> {
   await db.runAsync('DELETE FROM daily_pick WHERE date IN (SELECT value FROM json_each(?))', [
     JSON.stringify(dates),

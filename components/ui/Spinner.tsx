@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 /** The system turns the spinner, so it moves even while a long file keeps JavaScript busy. */
-export function Working({ label }: { label: string }): ReactElement {
+export function Spinner({ label }: { label: string }): ReactElement {
   return (
     <View style={styles.row}>
       <ActivityIndicator aria-label={label} color={usePalette().gold} />
