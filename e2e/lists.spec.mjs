@@ -108,9 +108,13 @@ test('Editor: a counter shows near the limit, blank text is refused, and a list 
   await expect(page.getByText('450 / 500')).toBeVisible();
   await expect(text).toHaveCSS('font-family', /Inter/);
   await text.fill('A line worth keeping — Gran\n'.repeat(40));
-  await page.getByRole('button', { name: 'Open Import' }).click();
-  await reader.button('Discard').click();
+  await page.getByRole('button', { name: 'Open it in Import' }).click();
   await expect(page).toHaveURL('/import');
+  await expect(page.getByText('39 duplicates are skipped.')).toBeVisible();
+  await reader.id('import-confirm').click();
+  await expect(reader.rows.first()).toHaveText('A line worth keepingGran');
+  await reader.id('import-open').click();
+  await expect(reader.id('import-text')).toHaveValue('');
 });
 
 test('two taps keep just one topic, and one brings all back', async ({ page, reader }) => {

@@ -9,6 +9,7 @@ import {
   type DraftFaults,
 } from '@/lib/library/draft';
 import type { OwnQuote } from '@/lib/library/quotes';
+import { pastedList } from '@/store/importQuotes';
 import { saveOwnQuote } from '@/store/ownQuotes';
 
 type DraftState = {
@@ -17,9 +18,10 @@ type DraftState = {
   lengths: { text?: number; author?: number };
   isList: boolean;
   unsaved: boolean;
-  saved: boolean;
+  stage: 'writing' | 'refused' | 'saved' | 'movedToImport';
   edit: (change: Partial<Draft>) => void;
   save: () => Promise<void>;
+  moveToImport: () => void;
 };
 
 export function useDraft(existing: OwnQuote | undefined): DraftState {
@@ -30,7 +32,7 @@ export function useDraft(existing: OwnQuote | undefined): DraftState {
     topicId: existing?.topicId ?? null,
   }));
   const [draft, setDraft] = useState<Draft>(initial);
-  const [stage, setStage] = useState<'writing' | 'refused' | 'saved'>('writing');
+  const [stage, setStage] = useState<DraftState['stage']>('writing');
   const tidied = tidyDraft(draft);
   const faults = findFaults(tidied);
   const stored = tidyDraft(initial);
@@ -46,12 +48,16 @@ export function useDraft(existing: OwnQuote | undefined): DraftState {
     faults: stillWriting ? { author: faults.author } : faults,
     lengths: { text: countCharacters(tidied, 'text'), author: countCharacters(tidied, 'author') },
     isList: looksLikeList(tidied, faults),
-    unsaved: changed && stage !== 'saved',
-    saved: stage === 'saved',
+    unsaved: changed && (stage === 'writing' || stage === 'refused'),
+    stage,
     edit: (change) => setDraft((before) => ({ ...before, ...change })),
     async save() {
       if (faults.text || faults.author) setStage('refused');
       else if (await saveOwnQuote(id, tidied)) setStage('saved');
+    },
+    moveToImport() {
+      pastedList.setState(draft.text);
+      setStage('movedToImport');
     },
   };
 }

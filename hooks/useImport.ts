@@ -7,13 +7,11 @@ import {
   type ImportSource,
 } from '@/lib/import/types';
 import { report } from '@/lib/report';
-import { importQuotes } from '@/store/importQuotes';
+import { importQuotes, pastedList } from '@/store/importQuotes';
 import { useOwnQuotes } from '@/store/ownQuotes';
 
 /** So that typing is not checked at every key. */
 const CHECK_AFTER_MS = 200;
-
-const NOTHING: ImportSource = { text: '' };
 
 type Outcome = ImportPreview | ImportRefusal;
 
@@ -44,12 +42,14 @@ async function check(
 }
 
 export function useImport(): ImportState {
-  const [source, setSource] = useState(NOTHING);
-  const [checked, setChecked] = useState<{ source: ImportSource; outcome?: Outcome }>({ source });
+  const [source, setSource] = useState<ImportSource>({ text: pastedList.getState() });
+  const [checked, setChecked] = useState<{ source?: ImportSource; outcome?: Outcome }>({});
   const [progress, setProgress] = useState<number>();
   const [stage, setStage] = useState<ImportState['stage']>('ready');
   const isEmpty = !source.text && !source.name;
   const isStale = checked.source !== source;
+
+  useEffect(() => pastedList.setState(''), []);
 
   useEffect(() => {
     if (isEmpty || !isStale) return;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand/vanilla';
 import { writeDatedQuotes } from '@/lib/db/backup';
 import { transaction } from '@/lib/db/connection';
 import type { Draft } from '@/lib/library/draft';
@@ -6,6 +7,9 @@ import { byOwnRef } from '@/lib/library/quotes';
 import { showMessage } from './overlays';
 import { useOwnQuotes } from './ownQuotes';
 import { save } from './save';
+
+/** A list that was pasted into the editor, on its way to Import. Too long and private for a URL. */
+export const pastedList = createStore(() => '');
 
 /** Adds them in one write. They come to the top of My quotes, in this order. */
 export function importQuotes(drafts: Draft[]): Promise<boolean> {

@@ -17,13 +17,15 @@ import { TopicChips } from './TopicChips';
 
 export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement {
   const t = useText();
-  const { draft, faults, lengths, isList, unsaved, saved, edit, save } = useDraft(existing);
+  const { draft, faults, lengths, isList, unsaved, stage, edit, save, moveToImport } =
+    useDraft(existing);
   const guard = useLeaveGuard(unsaved);
 
   // Leaves in an effect, so that the guard has already seen that nothing is unsaved.
   useEffect(() => {
-    if (saved) router.dismissTo('/mine');
-  }, [saved]);
+    if (stage === 'saved') router.dismissTo('/mine');
+    if (stage === 'movedToImport') router.replace('/import');
+  }, [stage]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -57,7 +59,7 @@ export function QuoteEditor({ existing }: { existing?: OwnQuote }): ReactElement
               icon="import"
               label={t('editor.openImport')}
               detail={t('editor.listHint')}
-              onPress={() => router.replace('/import')}
+              onPress={moveToImport}
             />
           )}
           <DraftField
