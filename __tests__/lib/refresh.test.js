@@ -1,5 +1,6 @@
 import { captureReports, draft, onboard, idle, startProcess } from '../support/app';
 import { DAY, device } from '../support/device';
+import { holdNextCall } from '../support/notifications';
 
 const widgetText = () =>
   device.iosWidget.entries?.findLast(({ timestamp }) => timestamp <= device.time).props.text;
@@ -15,6 +16,8 @@ test('a refresh with nothing to change writes nothing, anywhere', async () => {
   const { scheduleNotificationAsync } = require('expo-notifications');
   const [writes, entries] = [device.writes, device.iosWidget.entries];
   scheduleNotificationAsync.mockClear();
+  // The system lists them in no particular order.
+  device.pending = new Map([...device.pending].reverse());
   await app.refresh();
   expect(device.writes).toBe(writes);
   expect(device.iosWidget.entries).toBe(entries);
@@ -57,6 +60,28 @@ test('a failing widget stops neither Today nor the reminders, and is fed by the 
   device.widgetFails = false;
   await app.refresh();
   expect(widgetText()).toBe(app.quoteOn().text);
+});
+
+test('a reminder that is deleted while the system is still setting it leaves nothing pending', async () => {
+  const app = await onboard();
+  const release = holdNextCall('scheduleNotificationAsync');
+  await app.did(app.saveReminder({ id: 'a', time: '12:00', enabled: true }));
+  await app.did(app.removeReminder('a'));
+  await app.did(release());
+  expect(device.pending.size).toBe(0);
+});
+
+test('Today is told that the picks could not be read, until they can', async () => {
+  captureReports();
+  const app = await onboard();
+  await app.favorite('lib:hope-001');
+  jest.spyOn(device.database, 'prepare').mockImplementationOnce(() => {
+    throw new Error('database is locked');
+  });
+  await idle();
+  expect(app.refreshState.getState().failed).toBe(true);
+  await app.did(app.favorite('lib:hope-002'));
+  expect(app.refreshState.getState().failed).toBe(false);
 });
 
 describe('a launch on a new day', () => {

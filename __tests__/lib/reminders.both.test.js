@@ -164,6 +164,31 @@ test('Reminders: a body cut inside "important" ends on a whole word', () => {
   expect(notificationBody({ text: `${whole} of it`, author: 'Me' })).toBe(`${whole}… — Me`);
 });
 
+test.each([
+  ['at a dash', `${'a'.repeat(110)}—${'b'.repeat(20)}`, 110],
+  ['anywhere if the last space is far back', `OK ${'愛'.repeat(130)}`, 120],
+])('Reminders: a body is cut %s', (_, text, length) => {
+  const { notificationBody } = require('@/lib/reminders/body');
+  expect(notificationBody({ text, author: 'Me' })).toBe(`${text.slice(0, length)}… — Me`);
+});
+
+test('a notification whose words stay the same still follows a new title, or a new quote', async () => {
+  const app = await withReminders(['12:00'], { library: {} });
+  const first = () => device.pending.get('12:00/2027-03-01T12:00').content;
+  for (const id of ['a', 'b']) await app.did(app.saveOwnQuote(id, draft('Go.', { author: 'Ana' })));
+  await app.did(app.changeSettings({ language: 'de' }));
+  expect(first().title).toBe(require('@/data/strings/de.json').notification.title);
+  await app.did(app.removeOwnQuote('a'));
+  expect(first().data.quoteRef).toBe('user:b');
+});
+
+test('Settings names the soonest reminder as the next, and suggests a time that is free', async () => {
+  const app = await withReminders(['08:00', '20:00']);
+  expect(app.reminderStatus().next).toMatchObject({ day: '2027-03-01', time: '20:00' });
+  const { suggestTime } = require('@/lib/reminders/rules');
+  expect(suggestTime(app.useReminders.getState().reminders)).toBe('12:00');
+});
+
 test('Reminders: one added while permission is denied starts once it is allowed', async () => {
   Object.assign(device, {
     permission: { granted: false, canAskAgain: true },
@@ -222,7 +247,9 @@ test('a test arrives at once with today’s quote, with no reminder set and a re
 test('a launch brings back the alarms of a force stop on Android, and makes no call on iOS', async () => {
   await withReminders(['12:00']);
   if (ON_ANDROID) loseAlarms();
-  await startProcess().open();
+  const app = startProcess();
+  await app.open();
+  await app.did(app.changeSettings({ theme: 'dark' }));
   const { scheduleNotificationAsync } = require('expo-notifications');
   expect(scheduleNotificationAsync).toHaveBeenCalledTimes(ON_ANDROID ? 8 : 0);
   await wait(3);
@@ -284,6 +311,7 @@ test('the shipped scheduler hands the library exactly this', async () => {
   expect(await device.notificationHandler.handleNotification()).toMatchObject({
     shouldShowBanner: true,
     shouldShowList: true,
+    shouldPlaySound: true,
   });
 
   if (android) device.channel = { importance: Notifications.AndroidImportance.NONE };

@@ -1,6 +1,7 @@
 import { startProcess } from '../support/app';
 import { device } from '../support/device';
 import { tap } from '../support/notifications';
+import { ON_ANDROID } from '../support/phone';
 
 const SCHEDULERS = {
   shipped: {
@@ -74,4 +75,25 @@ test('the tap that launched the app is told once', () => {
   scheduler.onTap(listener)();
   scheduler.onTap(listener)();
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test.each([null, {}, { date: 'soon', quoteRef: 'lib:a' }])(
+  'a notification that carries %j is listed, with no quote',
+  async (data) => {
+    device.pending.set('a', { identifier: 'a', content: { title: null, body: null, data } });
+    const { scheduler } = require('@/lib/reminders/scheduler');
+    expect(await scheduler.listPending()).toMatchObject([{ id: 'a', payload: undefined }]);
+  },
+);
+
+test('a journey moves a pending time only on iOS, and only if its zone is known', async () => {
+  const { scheduler } = require('@/lib/reminders/scheduler');
+  const { date } = notice('a');
+  for (const id of ['a', 'b']) await scheduler.schedule(id, date, 'Title', 'Body');
+  delete device.pending.get('b').content.data.zone;
+  device.zone = 'Asia/Tokyo';
+  expect(await scheduler.listPending()).toMatchObject([
+    { date: ON_ANDROID ? date : new Date('2027-03-05T08:00+09:00') },
+    { date },
+  ]);
 });

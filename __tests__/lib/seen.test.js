@@ -1,6 +1,7 @@
-import { draft, onboard, seedRandom, startProcess } from '../support/app';
+import { captureReports, draft, onboard, seedRandom, startProcess } from '../support/app';
 import { DAY, daysAfter, device, HOUR, setClock } from '../support/device';
-import { deliverDue } from '../support/notifications';
+import { deliverDue, holdNextCall } from '../support/notifications';
+import { query } from '../support/sqlite';
 
 const WIDGET = [{ widgetId: 1 }];
 const seenCount = (app) => app.daily().progress.seen;
@@ -124,5 +125,66 @@ test('a widget removed after a clock set forward leaves no days that nobody saw'
   device.widgets = [];
   await app.open();
   await app.readOn(1, 10);
+  expect(app.history()).toEqual(['2027-03-01']);
+});
+
+test('a look at Today is stored at once, and a glimpse of yesterday’s pick does not count', async () => {
+  let app = await onboard();
+  device.time += DAY;
+  await app.launch();
+  device.time += DAY;
+  await app.look();
+  await app.launch();
+  await app.look();
+  app = startProcess();
+  await app.readOn(1);
+  expect(app.history()).toEqual(['2027-03-03', '2027-03-01']);
+});
+
+test('once the reminders have run out, each counts its day, but the last notice does not', async () => {
+  const app = await onboard();
+  await app.did(app.addReminder('12:00'));
+  device.time += 31 * DAY;
+  deliverDue();
+  await app.open();
+  expect([app.history()[0], seenCount(app)]).toEqual(['2027-03-30', 31]);
+});
+
+test('the reminders that were set before the scheduler failed count their days', async () => {
+  captureReports();
+  const app = await onboard();
+  device.schedulerCallsUntilFailure = 1;
+  await app.did(app.saveReminder({ id: 'a', time: '08:00', enabled: true }));
+  device.time += 3 * DAY;
+  deliverDue();
+  await app.open();
+  expect(app.history()).toEqual(['2027-03-02', '2027-03-01']);
+});
+
+test('the days that reminders showed outlast a launch that could not store its picks', async () => {
+  captureReports();
+  let app = await onboard();
+  await app.did(app.addReminder('08:00'));
+  device.time += 10 * DAY;
+  deliverDue();
+  query("CREATE TRIGGER jam BEFORE INSERT ON daily_pick BEGIN SELECT RAISE(FAIL, 'Full'); END");
+  await app.open();
+  query('DROP TRIGGER jam');
+  app = startProcess();
+  await app.open();
+  expect(app.history()).toHaveLength(10);
+});
+
+test('reminders that are cancelled while the system is listing them count no day', async () => {
+  const app = await onboard();
+  for (const time of ['08:00', '20:00'])
+    await app.did(app.saveReminder({ id: time, time, enabled: true }));
+  const startCancelling = holdNextCall('getPermissionsAsync');
+  await app.did(app.removeReminder('08:00'));
+  const list = holdNextCall('getAllScheduledNotificationsAsync');
+  await app.did(app.favorite('lib:hope-001'));
+  await app.did(startCancelling());
+  await app.did(list());
+  await app.readOn(1, 3);
   expect(app.history()).toEqual(['2027-03-01']);
 });

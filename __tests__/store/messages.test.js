@@ -41,3 +41,21 @@ test('an Undo that has run out is not joined to a later one', () => {
   undo();
   expect(undone).toEqual(['new']);
 });
+
+test('every covered Undo comes back in turn, and a message with another action does not', () => {
+  offerUndo('favorites.removed', 'favorite');
+  offerUndo('hidden.done', 'hidden');
+  showMessage('hidden.done', { key: 'common.close', run() {} });
+  offerUndo('reminders.removed', 'reminder');
+  for (let turn = 0; turn < 3; turn++) undo();
+  expect([undone, shown()]).toEqual([['reminder', 'hidden', 'favorite'], null]);
+});
+
+test('a repeated message is a new toast, which the end of the old one does not close', () => {
+  showMessage('share.copied');
+  const old = shown();
+  showMessage('share.copied');
+  dismissMessage(old);
+  expect(shown()).toMatchObject({ key: 'share.copied' });
+  expect(shown().id).not.toBe(old.id);
+});

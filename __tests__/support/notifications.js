@@ -50,6 +50,19 @@ export function tap(identifier) {
   device.tapListeners.forEach((listener) => listener(device.lastTap));
 }
 
+/** Keeps the running app's next call of that name waiting. Returns a function that lets it through. */
+export function holdNextCall(name) {
+  const library = require('expo-notifications');
+  const call = library[name];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  library[name] = (...args) => {
+    library[name] = call;
+    return released.then(() => call(...args));
+  };
+  return release;
+}
+
 function mayFail() {
   step();
   if (device.schedulerCallsUntilFailure-- <= 0) throw new Error('The scheduler failed');

@@ -40,3 +40,15 @@ test('on a full disk the offer still shows, and the reader is told of no failed 
   ]);
   expect(reports()).toContain('disk is full');
 });
+
+test('with the database locked there is no offer, only a report', async () => {
+  const reports = captureReports();
+  const app = await onboard();
+  await app.readOn(1);
+  jest.spyOn(device.database, 'prepare').mockImplementationOnce(() => {
+    throw new Error('database is locked');
+  });
+  await showToday();
+  expect(storedOffer()).toBeNull();
+  expect(reports()).toContain('database is locked');
+});
