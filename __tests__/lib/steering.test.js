@@ -1,4 +1,4 @@
-import { draft, onboard, seedRandom, startProcess } from '../support/app';
+import { captureReports, draft, onboard, seedRandom, startProcess } from '../support/app';
 import { device } from '../support/device';
 
 const outlets = () => JSON.stringify([device.iosWidget.entries, [...device.pending.values()]]);
@@ -67,4 +67,21 @@ test('a hidden author is left out until brought back, also after a restart, and 
   expect(app.useFavorites.getState().size).toBe(1);
   await app.did(app.unhide(`author:${author}`));
   expect(app.daily().progress).toEqual({ seen: 2, total });
+});
+
+test('a quote drawn for today is still there if the app is closed the moment it shows', async () => {
+  captureReports();
+  const app = await onboard();
+  const first = app.todayRef();
+  app.refreshState.subscribe(() => {
+    if (app.todayRef() !== first) device.stepsUntilKill = 0;
+  });
+  await app.did(app.hide(first));
+  const shown = app.todayRef();
+  expect(shown).not.toBe(first);
+
+  device.stepsUntilKill = Infinity;
+  const reopened = startProcess();
+  await reopened.open();
+  expect(reopened.todayRef()).toBe(shown);
 });

@@ -24,7 +24,8 @@ export function noteSeen(pick: DayPick): void {
 
 /**
  * Brings the picks up to date with the day, the pool and what was seen, in one transaction.
- * `show` gets them before anything is written. It rejects only if they cannot be read.
+ * `show` gets them before the write if today's pick is a stored one, and else after it, so that a
+ * restart cannot change a quote that was shown. It rejects only if the picks cannot be read.
  */
 export async function updatePicks(
   moment: Moment,
@@ -40,6 +41,7 @@ export async function updatePicks(
   const current = { zone: moment.zone, widgetPlaced: widget.placed };
   const moved = last?.zone !== current.zone || last.widgetPlaced !== current.widgetPlaced;
   let ifUnsaved: StoredPicks | undefined;
+  let toShowAfterWrite: DailyPicks | undefined;
 
   try {
     const { written, ...stored } = await transaction(async (db) => {
@@ -57,7 +59,9 @@ export async function updatePicks(
       for (const pick of decision.changed)
         if (pick.date === today || pick.status !== 'planned') unsaved.set(pick.date, pick);
       const writing = [...unsaved.values()];
-      show(decision.daily, widget.placed);
+      const storedToday = state.picks.find(({ date }) => date === today);
+      if (storedToday?.ref === decision.daily.todayPick?.ref) show(decision.daily, widget.placed);
+      else toShowAfterWrite = decision.daily;
 
       ifUnsaved = { today, settings, picks: decision.picksIfUnsaved, saved: false };
       await writePickChanges(db, decision, moment, moved ? current : null);
@@ -69,5 +73,7 @@ export async function updatePicks(
     if (!ifUnsaved) throw error;
     report(error);
     return ifUnsaved;
+  } finally {
+    if (toShowAfterWrite) show(toShowAfterWrite, widget.placed);
   }
 }
