@@ -7,7 +7,7 @@ export const LICENCES = {
   },
   software: {
     'MIT License':
-      'React, React Native, Expo, React Navigation, Reanimated, Gesture Handler, Bottom Sheet, Reanimated Carousel, React Native Toast, View Shot, Android Widget, Zustand, i18next, date-fns, Valibot, Papa Parse, unicode-segmenter, fastest-levenshtein, p-limit',
+      'React, React Native, Expo, React Navigation, Reanimated, Gesture Handler, Bottom Sheet, Reanimated Carousel, React Native Toast, View Shot, Android Widget, Zustand, i18next, date-fns, Superstruct, Papa Parse, unicode-segmenter, fastest-levenshtein, p-limit',
     'Apache License 2.0': 'BudouX',
   },
 };

@@ -1,32 +1,30 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 import { CARD_STYLES } from '@/constants/cardStyles';
 import { LANGUAGE_CODES } from '@/constants/languages';
 import { TOPIC_IDS } from '@/constants/topics';
 import { TEXT_SCALES } from '@/constants/typography';
 import { deviceLanguage } from './i18n';
+import { localDate, orElse } from './schemas';
 
 export const PICK_SOURCES = ['topics', 'mine', 'favorites'] as const;
 export type PickSource = (typeof PICK_SOURCES)[number];
 
-const styleId = v.fallback(v.picklist(CARD_STYLES.map(({ id }): number => id)), 1);
-const dateOrNever = v.fallback(v.nullable(v.pipe(v.string(), v.isoDate())), null);
-const offAtFirst = v.fallback(v.boolean(), false);
+const styleId = orElse(s.enums(CARD_STYLES.map(({ id }) => id)), () => 1);
+const dateOrNever = orElse(s.nullable(localDate), () => null);
+const offAtFirst = orElse(s.boolean(), () => false);
+const knownTopicsOrAll = s.coerce(s.array(s.enums(TOPIC_IDS)), s.unknown(), (stored) => {
+  const known = TOPIC_IDS.filter((id) => Array.isArray(stored) && stored.includes(id));
+  return known.length > 0 ? known : TOPIC_IDS;
+});
 
 /** A missing or bad value gives that setting's default. */
-const settingsSchema = v.object({
-  language: v.fallback(v.picklist(LANGUAGE_CODES), deviceLanguage),
-  selectedTopicIds: v.fallback(
-    v.pipe(
-      v.array(v.unknown()),
-      v.transform((stored) => TOPIC_IDS.filter((id) => stored.includes(id))),
-      v.nonEmpty(),
-    ),
-    () => [...TOPIC_IDS],
-  ),
-  includeUserQuotes: v.fallback(v.boolean(), true),
-  drawFrom: v.fallback(v.picklist(PICK_SOURCES), 'topics'),
-  theme: v.fallback(v.picklist(['light', 'dark', 'system']), 'system'),
-  textScale: v.fallback(v.picklist<readonly number[]>(TEXT_SCALES), 1),
+const settingsSchema = s.object({
+  language: orElse(s.enums(LANGUAGE_CODES), deviceLanguage),
+  selectedTopicIds: knownTopicsOrAll,
+  includeUserQuotes: orElse(s.boolean(), () => true),
+  drawFrom: orElse(s.enums(PICK_SOURCES), () => 'topics' as const),
+  theme: orElse(s.enums(['light', 'dark', 'system']), () => 'system' as const),
+  textScale: orElse(s.enums<number, readonly number[]>(TEXT_SCALES), () => 1),
   cardStyleId: styleId,
   widgetStyleId: styleId,
   onboardingDone: offAtFirst,
@@ -37,8 +35,8 @@ const settingsSchema = v.object({
   backupHintShown: offAtFirst,
 });
 
-export type Settings = v.InferOutput<typeof settingsSchema>;
+export type Settings = s.Infer<typeof settingsSchema>;
 
-export const parseSettings = (stored: object): Settings => v.parse(settingsSchema, stored);
+export const parseSettings = (stored: object): Settings => s.mask(stored, settingsSchema);
 
 export const defaultSettings = (): Settings => parseSettings({});

@@ -394,6 +394,8 @@ describe('Backup: a file that is refused', () => {
     ['ownQuotes 1 author', (file) => (file.ownQuotes[0].author = { name: 'Ana' })],
     ['ownQuotes 1 id', (file) => (file.ownQuotes[0].id = '../editor')],
     ['ownQuotes 1 updatedAt', (file) => (file.ownQuotes[0].updatedAt = 'yesterday')],
+    ['ownQuotes 1 createdAt', (file) => (file.ownQuotes[0].createdAt = 1e300)],
+    ['ownQuotes 2', (file) => (file.ownQuotes[1] = null)],
     ['ownQuotes', (file) => file.ownQuotes.push(file.ownQuotes[0])],
     ['favorites', (file) => delete file.favorites],
     ['seenDays 1 date', (file) => (file.seenDays[0].date = '2027-02-30')],

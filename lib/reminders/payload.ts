@@ -1,12 +1,12 @@
-import * as v from 'valibot';
+import { is, string, type, type Infer } from 'superstruct';
+import { localDate } from '../schemas';
 
-const payloadSchema = v.object({ date: v.pipe(v.string(), v.isoDate()), quoteRef: v.string() });
+const payloadSchema = type({ date: localDate, quoteRef: string() });
 
 /** The day that a reminder is for, and the quote that it shows. */
-export type ReminderPayload = v.InferOutput<typeof payloadSchema>;
+export type ReminderPayload = Infer<typeof payloadSchema>;
 
 /** Undefined for a notification that shows no quote. */
 export function parsePayload(data: unknown): ReminderPayload | undefined {
-  const result = v.safeParse(payloadSchema, data);
-  return result.success ? result.output : undefined;
+  return is(data, payloadSchema) ? { date: data.date, quoteRef: data.quoteRef } : undefined;
 }
