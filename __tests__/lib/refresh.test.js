@@ -1,6 +1,7 @@
 import { captureReports, draft, onboard, idle, startProcess } from '../support/app';
 import { DAY, device } from '../support/device';
 import { holdNextCall } from '../support/notifications';
+import { query } from '../support/sqlite';
 
 const widgetText = () =>
   device.iosWidget.entries?.findLast(({ timestamp }) => timestamp <= device.time).props.text;
@@ -48,6 +49,40 @@ test('Today turns over, and the widget is fed, while the scheduler hangs', async
     expect(widgetText()).toBe(app.quoteOn().text);
   }
   jest.useRealTimers();
+});
+
+test('Today turns over, and the widget stays placed, when the system answers no question', async () => {
+  captureReports();
+  device.widgets = [{ widgetId: 1 }];
+  const app = await withReminder();
+  jest.useFakeTimers({ doNotFake: ['Date'] });
+  holdNextCall('getAllScheduledNotificationsAsync');
+  require('@/widgets/host').widgetHost.isPlaced = () => new Promise(() => {});
+  device.time += DAY;
+  await app.did(app.favorite('lib:hope-001'));
+  await app.did(jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  expect([app.daily().today, app.refreshState.getState().widgetPlaced]).toEqual([
+    '2027-03-02',
+    true,
+  ]);
+});
+
+test('a second look at Today starts no refresh, which would draw it again', async () => {
+  const app = await onboard();
+  const shown = app.daily();
+  await app.look();
+  expect(app.daily()).toBe(shown);
+});
+
+test('a browser says that it has no reminders, even with their table damaged', async () => {
+  captureReports();
+  const app = await onboard();
+  const { scheduler } = require('@/lib/reminders/scheduler.web');
+  Object.assign(require('@/lib/reminders/scheduler').scheduler, scheduler);
+  query('DROP TABLE reminder');
+  await app.open();
+  expect(app.reminderStatus()).toEqual({ access: 'unsupported' });
 });
 
 test('a failing widget stops neither Today nor the reminders, and is fed by the next refresh', async () => {

@@ -247,13 +247,28 @@ test('a test arrives at once with today’s quote, with no reminder set and a re
 test('a launch brings back the alarms of a force stop on Android, and makes no call on iOS', async () => {
   await withReminders(['12:00']);
   if (ON_ANDROID) loseAlarms();
-  const app = startProcess();
-  await app.open();
-  await app.did(app.changeSettings({ theme: 'dark' }));
+  await startProcess().open();
   const { scheduleNotificationAsync } = require('expo-notifications');
   expect(scheduleNotificationAsync).toHaveBeenCalledTimes(ON_ANDROID ? 8 : 0);
   await wait(3);
   expect(device.delivered).toHaveLength(1);
+});
+
+test('Android’s channel is named once in each language that the reader chooses', async () => {
+  const app = await withReminders(['12:00']);
+  await app.did(app.changeSettings({ language: 'de' }));
+  const { calls } = require('expo-notifications').setNotificationChannelAsync.mock;
+  expect(calls.map(([, { name }]) => name)).toEqual(
+    ON_ANDROID ? ['Daily quote', require('@/data/strings/de.json').notification.channel] : [],
+  );
+});
+
+test('a reminder whose saving filled the disk is still scheduled', async () => {
+  captureReports();
+  const app = await onboard();
+  device.writesUntilFailure = 1;
+  await app.did(app.addReminder('12:00'));
+  expect([app.reminderStatus().access, device.pending.size]).toEqual(['granted', AHEAD + 1]);
 });
 
 test('a failed change of language leaves Android’s channel in the old one', async () => {

@@ -102,7 +102,7 @@ describe('a reminder that has gone out', () => {
 
   test('does not come again after a failed top-up, a clock set back and a lost list', async () => {
     captureReports();
-    const app = await withReminders('11:00');
+    const app = await withReminders('08:00', '11:00');
     deliverAt('01 11:00');
     device.schedulerCallsUntilFailure = 0;
     await app.open();

@@ -85,6 +85,7 @@ test.each([
     await app.open();
     await app.did(app.saveOwnQuote('a', draft('A line of my own')));
     expect([app.daily().today, app.quoteOn('2027-03-02').ref]).toEqual(['2027-03-01', second]);
+    expect(seenCount(app)).toBe(2);
   },
 );
 
@@ -187,4 +188,37 @@ test('reminders that are cancelled while the system is listing them count no day
   await app.did(list());
   await app.readOn(1, 3);
   expect(app.history()).toEqual(['2027-03-01']);
+});
+
+test('the days that reminders reached under a clock set forward follow a change of topics', async () => {
+  const app = await onboard({ selectedTopicIds: ['hope'] });
+  await app.did(app.addReminder('08:00'));
+  device.time += 3 * DAY;
+  deliverDue();
+  await app.open();
+  await app.readOn(1, -3);
+  await app.did(app.changeSettings({ selectedTopicIds: ['work'] }));
+  expect(app.quoteOn('2027-03-02').topicId).toBe('work');
+});
+
+test('a date that one reminder showed stays seen, though the clock goes back before its second', async () => {
+  setClock('2027-03-01T01:00Z', 'Asia/Tokyo');
+  const app = await onboard();
+  for (const time of ['08:00', '09:00'])
+    await app.did(app.saveReminder({ id: time, time, enabled: true }));
+  setClock('2027-03-02T00:00Z');
+  deliverDue();
+  setClock('2027-03-01T23:30Z', 'Pacific/Honolulu');
+  await app.open();
+  expect(seenCount(app)).toBe(2);
+});
+
+test('an iOS widget that is gone after a journey east counts through the day of landing', async () => {
+  device.widgets = WIDGET;
+  const app = await onboard();
+  setClock('2027-03-01T20:00Z', 'Asia/Tokyo');
+  device.widgets = [];
+  await app.launch();
+  await app.readOn(1);
+  expect(app.history()).toEqual(['2027-03-02', '2027-03-01']);
 });

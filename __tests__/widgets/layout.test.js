@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { CARD_STYLES } from '@/constants/cardStyles';
 import { firstLineOf, layOutFace } from '@/lib/widget/layout';
@@ -59,11 +60,14 @@ test('a short quote has open lines, and a long one closes them up to gain more',
 });
 
 test('a long name takes the lines it needs, and leaves the quote two', () => {
-  const lines = (author) =>
-    layOut({ ...SAMPLES.own, author }, small.frame).blocks.map(({ maxLines }) => maxLines);
+  const lines = (author, text = SAMPLES.own.text) =>
+    layOut({ ...SAMPLES.own, text, author }, small.frame).blocks.map(({ maxLines }) => maxLines);
   expect(lines('Seneca')).toEqual([7, 1]);
   expect(lines('François de La Rochefoucauld')).toEqual([6, 2]);
   expect(lines('愛'.repeat(80))).toEqual([2, 6]);
+  expect(lines('愛'.repeat(80), 'Go.')).toEqual([1, 8]);
+  // By the estimate it just fits one line, which is too close to count on.
+  expect(lines('n'.repeat(20))).toEqual([6, 2]);
 });
 
 test('in a large widget the work and the English line give way to a long quote', () => {
@@ -82,10 +86,36 @@ test('a tall, narrow widget keeps the small text, and one too low still shows th
   expect(byRole(layOut(SAMPLES.short, { width: 160, height: 330 })).quote.fontSize).toBe(13);
   const { blocks } = layOut(SAMPLES.own, { width: 10, height: 40 });
   expect(blocks.map(({ maxLines }) => maxLines)).toEqual([1, 1]);
+  const sliver = layOut(SAMPLES.short, { width: 2 * small.metrics.paddingX, height: 160 });
+  expect(heightOf(sliver)).toBeLessThanOrEqual(160);
 });
 
 test('Widget: a launcher that reports 0×0 gets the layout of 150×150', () => {
   expect(layOut(SAMPLES.short, { width: 0, height: 0 })).toEqual(
     layOut(SAMPLES.short, { width: 150, height: 150 }),
   );
+});
+
+test('a first line has room for the tallest and the deepest glyph of each style’s font', () => {
+  for (const { fontFamily } of CARD_STYLES) {
+    const font = readFileSync(require.resolve(`@/assets/generated/${fontFamily}.ttf`));
+    const head = font.subarray(font.readUInt32BE(font.indexOf('head') + 8));
+    const [unitsPerEm, yMin, yMax] = [18, 38, 42].map((offset) => head.readInt16BE(offset));
+    expect(firstLineOf(fontFamily)).toBeGreaterThanOrEqual((yMax - yMin) / unitsPerEm);
+  }
+});
+
+test.each([
+  ['a wide font closes up its lines', 'Inter_400Regular', 14, 16],
+  ['a narrow one need not', 'Oswald_400Regular', 14, 18],
+  ['an enlarged one never lets them touch', 'DancingScript_600SemiBold', 40, 18],
+])('%s', (_, font, count, lineHeight) => {
+  const style = CARD_STYLES.find(({ fontFamily }) => fontFamily === font);
+  const layout = layOut({ ...SAMPLES.short, text: words(count) }, small.frame, style);
+  expect(byRole(layout).quote.lineHeight).toBe(lineHeight);
+});
+
+test('the English line has a gap below it, and the invitation, which stands alone, has none', () => {
+  expect(byRole(layOut(SAMPLES.hindi, large.frame)).original.gapBelow).toBe(12);
+  expect(layOut(null, large.frame).blocks).toMatchObject([{ gapBelow: 0 }]);
 });

@@ -169,6 +169,7 @@ test('with no quote for the date, the invitation shows and never an old quote', 
   expect(textsOn(SMALL)).toEqual(['Mine', 'Me']);
   await app.did(app.removeOwnQuote('a'));
   expect(textsOn(SMALL)).toEqual([english.widget.invitation]);
+  expect(device.drawn.get(1).light.props.accessibilityLabel).toBe(english.widget.invitation);
 });
 
 test('a change of language, theme or widget style reaches every size at once', async () => {
@@ -277,6 +278,23 @@ test('Seen: days count from when a widget is added until it is removed', async (
   expect(app.refreshState.getState().widgetPlaced).toBe(true);
 });
 
+test('Seen: the daily job counts no day while no widget is placed', async () => {
+  await onboard();
+  device.time += DAY;
+  await inNewProcess({});
+  const app = startProcess();
+  await app.readOn(1);
+  expect(app.history()).toEqual(['2027-03-01']);
+});
+
+test('a widget added after an unseen day keeps the quote that it first drew', async () => {
+  const { text } = (await onboard({ library: { hope: 2 } })).quoteOn('2027-03-03');
+  Object.assign(device, { time: device.time + 2 * DAY, widgets: [SMALL] });
+  const seen = watch();
+  await headlessTask()(SMALL, 'WIDGET_ADDED');
+  expect(seen.texts()).toEqual([text]);
+});
+
 test('Storage: when the timeline cannot be written, the widget still draws the right quote', async () => {
   const reports = captureReports();
   device.widgets = [SMALL];
@@ -339,7 +357,7 @@ test('a timeline stored by release 1.0.0 is drawn in every size, then replaced',
   }
 });
 
-test('with the database unreadable, a date past the timeline gets the invitation', async () => {
+test('with the database unreadable, a date outside the timeline gets the invitation', async () => {
   captureReports();
   await onboard({ language: 'de' });
   const unreadable = () => {
@@ -347,9 +365,12 @@ test('with the database unreadable, a date past the timeline gets the invitation
     jest.spyOn(require('expo-sqlite'), 'openDatabaseAsync').mockRejectedValue(new Error());
     return headlessTask()(SMALL);
   };
-  device.time += 40 * DAY;
-  await unreadable();
-  expect(textsOn(SMALL)).toEqual([require('@/data/strings/de.json').widget.invitation]);
+  for (const days of [-5, 45]) {
+    device.time += days * DAY;
+    await unreadable();
+    expect(textsOn(SMALL)).toEqual([require('@/data/strings/de.json').widget.invitation]);
+    device.drawn.clear();
+  }
   device.files.clear();
   device.locales = ['fr-FR'];
   await unreadable();
@@ -372,12 +393,17 @@ test('Add widget opens the launcher’s prompt for that size, and tells when the
   expect(WIDGET_STEPS).toBe('widget.helpAndroid');
 });
 
-test('with the database full, the widget still turns over from its stored timeline', async () => {
+test('with the database full, the widget still turns over, and that day counts as seen', async () => {
   captureReports();
+  device.widgets = [SMALL];
   const { text } = (await onboard()).quoteOn('2027-03-02');
   Object.assign(device, { time: device.time + DAY, writesUntilFailure: 0 });
   await inNewProcess(SMALL);
   expect(textsOn(SMALL)[0]).toBe(text);
+  device.writesUntilFailure = Infinity;
+  const app = startProcess();
+  await app.readOn(1);
+  expect(app.history()).toEqual(['2027-03-02', '2027-03-01']);
 });
 
 test.each(['[{"date":"2027', '{}'])(

@@ -5,6 +5,7 @@ import { createContext, runInContext } from 'node:vm';
 import { CARD_STYLES } from '@/constants/cardStyles';
 import { TYPEFACES } from '@/constants/typography';
 import english from '@/data/strings/en.json';
+import { WIDGET_SIZES } from '@/widgets/sizes';
 import { captureReports, draft, onboard, startProcess } from '../support/app';
 import { DAY, daysAfter, device, setClock, wallClock } from '../support/device';
 import { faceOf, firstReleaseEntry, LOOKS, SAMPLES } from '../support/widgetSamples';
@@ -103,7 +104,10 @@ test('every style, size, scheme and sample renders in the extension’s runtime'
           font: { design, size, weight: bold && isLatin ? 'semibold' : 'regular' },
           multilineTextAlignment: { alignment: style.align === 'left' ? 'leading' : 'center' },
           truncationMode: { mode: 'tail' },
+          lineSpacing: { value: isLarge ? 3 : 0 },
+          privacySensitive: { sensitive: quote === SAMPLES.own },
         });
+        expect(author.font.size).toBe(isLarge ? 13 : 11);
         expect('italic' in text).toBe(Boolean(italic && isLatin));
         expect([text, author].map(colorOf)).toEqual([style[scheme].text, style[scheme].accent]);
         // Neither has a limit on its lines, and the author is given its height first.
@@ -179,6 +183,25 @@ test('an entry stored by release 1.0.0 renders in every size', async () => {
   const { face } = firstReleaseEntry('2027-03-01', 'Old');
   for (const widgetFamily of [...Object.keys(TEXT_SIZES), LOCK_SCREEN.widgetFamily])
     expect(textsOf(render(face, { widgetFamily }))).toEqual(['Old', 'An author']);
+  expect(colorOf(render(face, { showsContainerBackground: false })[1])).toBe(face.dark.text);
+});
+
+test('each size has its padding and gap, and the invitation leaves no gap for an author', async () => {
+  await onboard();
+  const props = propsOf(null, CARD_STYLES[0]);
+  for (const { iosFamily: widgetFamily, metrics } of Object.values(WIDGET_SIZES)) {
+    const json = runInContext(renderScript(props, { widgetFamily }), runtime);
+    const { spacing, children } = JSON.parse(json).props;
+    expect([viewsOf(json)[0].padding.vertical, spacing]).toEqual([metrics.paddingY, metrics.gap]);
+    expect([children].flat().filter(Boolean)).toHaveLength(1);
+  }
+});
+
+test('where the system names no mode, a light widget keeps its dark text', async () => {
+  await onboard();
+  const environment = { showsContainerBackground: undefined, widgetRenderingMode: undefined };
+  const [, text] = render(propsOf(SAMPLES.short, CARD_STYLES[0]), environment);
+  expect(colorOf(text)).toBe(CARD_STYLES[0].light.text);
 });
 
 test('Widget: after a flight west it is yesterday’s date again, and that quote shows', async () => {
@@ -190,6 +213,7 @@ test('Widget: after a flight west it is yesterday’s date again, and that quote
 
   const entry = entryAt(device.time);
   expect(textInZone(entry, 'Pacific/Honolulu')).toBe(first);
+  expect(textInZone(entryAt(device.time - DAY), 'Pacific/Honolulu')).toBe(first);
   expect(textInZone(entry, 'Asia/Tokyo')).toBe(second);
   expect(textInZone(entry, 'Asia/Bangkok')).toBe(second);
 
@@ -206,6 +230,14 @@ test('the gallery, which shows the first entry, has today’s quote and not yest
   entries
     .slice(1)
     .forEach((entry, at) => expect(entry.timestamp).toBeGreaterThan(entries[at].timestamp));
+});
+
+test('the gallery turns over too when a full disk keeps the timeline as it was', async () => {
+  captureReports();
+  const app = await onboard();
+  device.writesUntilFailure = 0;
+  await app.readOn(1);
+  expect(device.iosWidget.entries[0].props.text).toBe(app.quoteOn().text);
 });
 
 test('a date with no quote shows the invitation, and cuts off none of the later ones', async () => {
@@ -255,6 +287,11 @@ test('empty props, and the timeline before onboarding, show the invitation', asy
   for (const props of [{}, device.iosWidget.entries[0].props]) {
     for (const environment of [{}, LOCK_SCREEN])
       expect(textsOf(render(props, environment))).toEqual([english.widget.invitation]);
+    expect(render(props)[0]).toMatchObject({
+      padding: { horizontal: 12 },
+      widgetURL: { url: 'dailyquotes://today' },
+      accessibilityLabel: { label: english.widget.invitation },
+    });
   }
 });
 
@@ -296,4 +333,16 @@ test('a change of topics reaches tomorrow’s entry at once, and leaves today’
     today,
     tomorrow.text,
   ]);
+});
+
+test('without the native module, as in Expo Go, the app runs and leaves the widget alone', async () => {
+  jest.resetModules();
+  const expo = require('expo');
+  const { requireOptionalNativeModule: find } = expo;
+  expo.requireOptionalNativeModule = (name) => (name === 'ExpoWidgets' ? null : find(name));
+  const requireModule = jest.spyOn(expo, 'requireNativeModule');
+  const { launch, useLaunch } = require('@/store/launch');
+  await launch();
+  expect([useLaunch.getState(), device.iosWidget]).toEqual(['ready', {}]);
+  expect(requireModule).not.toHaveBeenCalledWith('Housekeeping');
 });
