@@ -156,6 +156,6 @@ test('Import: past a limit it refuses, and at the limit it imports', async ({ pa
   await expect(reader.id('import-confirm')).toBeDisabled();
 
   await choose(numbered(10_000));
-  await reader.button('Import 10000 quotes').click();
+  await reader.button('Import 10,000 quotes').click();
   await expect(reader.rows.first()).toContainText('Thought 0.');
 });

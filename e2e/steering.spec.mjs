@@ -59,7 +59,7 @@ test('a weekly reader’s count and History hold only the days that were seen', 
 }) => {
   await reader.onboard();
   for (const seen of [1, 2]) {
-    await expect(page.getByText(new RegExp(`^${seen} of \\d+ quotes seen`))).toBeVisible();
+    await expect(page.getByText(new RegExp(`^${seen} of 1,\\d+ quotes seen`))).toBeVisible();
     await reader.passDays(7);
   }
   await reader.button('Previous days').click();

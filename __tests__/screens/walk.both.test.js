@@ -66,7 +66,7 @@ test('onboarding leads to a real quote on Today, and to a reminder at the chosen
   const { textEn, author } = app.LIBRARY.get(app.todayRef());
   expect(todaysQuote()).toBe(textEn);
   expect(id('today-author')).toHaveTextContent(author);
-  expectToSee('Monday, March 1', /^1 of \d+ quotes seen/);
+  expectToSee('Monday, March 1', /^1 of 1,\d+ quotes seen/);
   device.time += DAY;
   deliverDue();
   expect(device.delivered.map(({ id: name }) => name.slice(-16))).toEqual(['2027-03-02T06:45']);

@@ -20,7 +20,7 @@ const TABS = [
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The width that the five labels need at normal size, in the wordiest language. */
-const LABELS_WIDTH = 280;
+const LABELS_WIDTH = 294;
 const MAX_LABEL_SCALE = 1.45;
 
 /** Lighter at start than the router's own bar, which animates and draws each icon twice. */

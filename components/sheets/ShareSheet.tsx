@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ParseKeys } from 'i18next';
 import { useRef, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRoomForText } from '@/hooks/useRoomForText';
 import { useText } from '@/hooks/useText';
 import { useTextScale } from '@/hooks/useTextScale';
 import { withCredit, type Quote } from '@/lib/library/quotes';
@@ -18,7 +19,7 @@ import { Sheet } from './Sheet';
 const SHAPES: ImageShape[] = ['story', 'square'];
 
 /** The height of all but the preview: a fixed part, and a part that grows with the text. */
-const CONTROLS_HEIGHT = { fixed: 200, scaled: 120 };
+const CONTROLS_HEIGHT = { fixed: 216, scaled: 120 };
 
 export function ShareSheet({ quote }: { quote: Quote }): ReactElement {
   const t = useText();
@@ -29,6 +30,7 @@ export function ShareSheet({ quote }: { quote: Quote }): ReactElement {
   const window = useWindowDimensions();
   const room = window.height - CONTROLS_HEIGHT.fixed - CONTROLS_HEIGHT.scaled * useTextScale();
   const previewHeight = Math.max(120, Math.min(window.width - 32, room, 360));
+  const textAction = useRoomForText() === 'ample' ? styles.beside : styles.stacked;
   const pixels = IMAGE_SIZES[shape];
   const drawing = sharing === 'image';
   const text = withCredit(quote.text, quote.author);
@@ -104,14 +106,14 @@ export function ShareSheet({ quote }: { quote: Quote }): ReactElement {
           kind="plain"
           label={t('share.copy')}
           disabled={drawing}
-          style={styles.textAction}
+          style={textAction}
           onPress={() => void attempt(copyText, 'share.copyFailed')}
         />
         <Button
           kind="plain"
           label={t('share.asText')}
           disabled={drawing}
-          style={styles.textAction}
+          style={textAction}
           onPress={() => void attempt(sendText, 'share.textFailed')}
         />
       </View>
@@ -123,6 +125,7 @@ const styles = StyleSheet.create({
   offScreen: { position: 'absolute', top: 0, left: -4000 },
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: 12 },
   textActions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  textAction: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 12 },
+  beside: { flex: 1, paddingHorizontal: 12 },
+  stacked: { width: '100%', paddingHorizontal: 12 },
   shapes: { justifyContent: 'center' },
 });

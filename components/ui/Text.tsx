@@ -4,6 +4,7 @@ import type { Palette } from '@/constants/colors';
 import { needsSystemFont, type FontName } from '@/constants/typography';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
+import { lineBreaks } from '@/lib/typesetting/lineBreaks';
 
 type Variant = TextStyle & {
   fontFamily: FontName;
@@ -73,7 +74,9 @@ export function Text({
   }: Variant = VARIANTS[variant];
   const textScale = useTextScale();
   const scale = fixedScale ?? Math.min(textScale, maxScale ?? variantMaxScale);
-  const face: TextStyle = needsSystemFont(children)
+  const inSystemFont = needsSystemFont(children);
+  const breaks = inSystemFont || variant === 'listQuote' ? lineBreaks(children) : { children };
+  const face: TextStyle = inSystemFont
     ? {
         lineHeight: Math.max(lineHeight, fontSize * SYSTEM_LINE_HEIGHT) * scale,
         fontWeight: variant === 'strong' ? '600' : '400',
@@ -87,17 +90,17 @@ export function Text({
   const color = usePalette()[tone];
   return (
     <NativeText
+      {...breaks}
       {...rest}
       // The scale already includes the system's.
       allowFontScaling={false}
       style={[
+        breaks.style,
         face,
         { color, fontSize: fontSize * scale, maxWidth: '100%' },
         centered && { textAlign: 'center' },
         style,
       ]}
-    >
-      {children}
-    </NativeText>
+    />
   );
 }
