@@ -39,10 +39,6 @@ export function unfavorite(ref: QuoteRef): Promise<boolean> {
 export async function unfavoriteWithUndo(ref: QuoteRef): Promise<boolean> {
   const stamp = useFavorites.getState().get(ref);
   const removed = stamp !== undefined && (await unfavorite(ref));
-  if (removed)
-    showMessage('favorites.removed', {
-      key: 'common.undo',
-      run: () => void favorite(ref, stamp),
-    });
+  if (removed) showMessage('favorites.removed', () => void favorite(ref, stamp));
   return removed;
 }

@@ -38,6 +38,6 @@ export function hide(ref: HiddenRef): Promise<boolean> {
     });
     useHidden.setState(hidden, true);
     const formerPick = pick && isHidden(pick.ref, hidden) ? pick : undefined;
-    showMessage('hidden.done', { key: 'common.undo', run: () => void unhide(ref, formerPick) });
+    showMessage('hidden.done', () => void unhide(ref, formerPick));
   });
 }

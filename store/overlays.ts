@@ -2,12 +2,10 @@ import type { ParseKeys } from 'i18next';
 import { create } from 'zustand';
 import type { Quote } from '@/lib/library/quotes';
 
-export type MessageAction = { key: ParseKeys; run: () => void };
-
 export type Message = {
   id: string;
   key: ParseKeys;
-  action?: MessageAction;
+  undo?: () => void;
   /** How many changes its Undo takes back. */
   count: number;
 };
@@ -34,23 +32,21 @@ export const useOverlays = create<Overlays>(() => ({
 let messagesShown = 0;
 
 /** Shows a toast. It never takes an Undo away: one of the same kind joins it, and any other waits. */
-export function showMessage(key: ParseKeys, action?: MessageAction): void {
+export function showMessage(key: ParseKeys, undo?: () => void): void {
   const { message: shown, waiting } = useOverlays.getState();
-  const undos = (shown ? [shown, ...waiting] : waiting).filter(
-    (other) => other.action?.key === 'common.undo',
-  );
-  const earlier = undos.find((other) => other.key === key && other.action?.key === action?.key);
+  const undos = (shown ? [shown, ...waiting] : waiting).filter((other) => other.undo);
+  const earlier = undo && undos.find((other) => other.key === key);
 
-  function run(): void {
-    action?.run();
-    earlier?.action?.run();
+  function undoBoth(): void {
+    undo?.();
+    earlier?.undo?.();
   }
 
   useOverlays.setState({
     message: {
       id: String(++messagesShown),
       key,
-      action: action && { key: action.key, run },
+      undo: undo && undoBoth,
       count: (earlier?.count ?? 0) + 1,
     },
     waiting: undos.filter((other) => other !== earlier),

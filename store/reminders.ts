@@ -67,10 +67,7 @@ export function removeReminder(id: string): Promise<boolean> {
 
 export async function removeReminderWithUndo(reminder: Reminder): Promise<void> {
   if (await removeReminder(reminder.id))
-    showMessage('reminders.removed', {
-      key: 'common.undo',
-      run: () => void saveReminder(reminder),
-    });
+    showMessage('reminders.removed', () => void saveReminder(reminder));
 }
 
 export async function sendTestReminder(): Promise<void> {

@@ -142,7 +142,7 @@ test('Android’s navigation bar follows the chosen theme', () => {
 test('a toast is announced, and a screen reader has time to reach its Undo', async () => {
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
   const run = jest.fn();
-  await show(() => showMessage('favorites.removed', { key: 'common.undo', run }));
+  await show(() => showMessage('favorites.removed', run));
   expect(announced()).toEqual(['Removed from favorites. Undo']);
   await pass(20_000);
   // VoiceOver cannot enter an element that is itself accessible.

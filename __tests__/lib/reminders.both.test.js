@@ -225,7 +225,7 @@ test('a deleted reminder stops, and its undo starts it again', async () => {
   const before = pendingIds().sort();
   await app.did(app.removeReminderWithUndo(app.useReminders.getState().reminders[0]));
   expect(pendingIds()).toEqual([]);
-  await app.did(app.lastMessage().action.run());
+  await app.did(app.lastMessage().undo());
   expect(pendingIds().sort()).toEqual(before);
 });
 

@@ -40,7 +40,7 @@ test('hiding today’s quote picks again everywhere, and the undo brings it back
   expect(second.ref).not.toBe(first.ref);
   expect(outlets()).not.toContain(first.text);
 
-  await app.did(app.lastMessage().action.run());
+  await app.did(app.lastMessage().undo());
   expect(app.todayRef()).toBe(first.ref);
   expect(
     [...device.pending.values()].find(({ content }) => content.data.date === '2027-03-01').content

@@ -23,7 +23,7 @@ test('undo restores a favorite to its place, even though the clock was set back'
   }
   await app.unfavoriteWithUndo('lib:hope-002');
   expect(newestFirst(app)).toEqual(['lib:hope-003', 'lib:hope-001']);
-  app.useOverlays.getState().message.action.run();
+  app.useOverlays.getState().message.undo();
   await app.did(app.changeSettings({}));
   app = startProcess();
   await app.open();
@@ -111,7 +111,7 @@ test('hiding another quote lists it until the undo, which leaves Today alone', a
   await app.did(app.removeOwnQuote('a'));
   await app.look();
   const today = app.todayRef();
-  await app.did(app.lastMessage().action.run());
+  await app.did(app.lastMessage().undo());
   expect([app.useHidden.getState().size, app.todayRef()]).toEqual([0, today]);
 });
 

@@ -2,13 +2,12 @@ import { dismissMessage, showMessage, useOverlays } from '@/store/overlays';
 
 const shown = () => useOverlays.getState().message;
 let undone;
-const offerUndo = (key, what) =>
-  showMessage(key, { key: 'common.undo', run: () => undone.push(what) });
+const offerUndo = (key, what) => showMessage(key, () => undone.push(what));
 
 function undo() {
   const message = shown();
   dismissMessage(message);
-  message.action.run();
+  message.undo();
 }
 
 beforeEach(() => {
@@ -42,10 +41,10 @@ test('an Undo that has run out is not joined to a later one', () => {
   expect(undone).toEqual(['new']);
 });
 
-test('every covered Undo comes back in turn, and a message with another action does not', () => {
+test('every covered Undo comes back in turn, and a plain message does not', () => {
   offerUndo('favorites.removed', 'favorite');
   offerUndo('hidden.done', 'hidden');
-  showMessage('hidden.done', { key: 'common.close', run() {} });
+  showMessage('hidden.done');
   offerUndo('reminders.removed', 'reminder');
   for (let turn = 0; turn < 3; turn++) undo();
   expect([undone, shown()]).toEqual([['reminder', 'hidden', 'favorite'], null]);

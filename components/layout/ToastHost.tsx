@@ -18,10 +18,10 @@ const SCREEN_READER_DURATION_MS = 30_000;
 /** Distances from an edge that leave the controls there uncovered. */
 const CLEARANCE = { sheetHeader: 52, header: 72, tabBarOrButton: 96, cardActionsAndBanner: 232 };
 
-async function durationOf({ action }: Message): Promise<number> {
+async function durationOf({ undo }: Message): Promise<number> {
   // A browser cannot tell, and always answers yes.
   const screenReader = Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled());
-  return action && screenReader ? SCREEN_READER_DURATION_MS : DURATION_MS;
+  return undo && screenReader ? SCREEN_READER_DURATION_MS : DURATION_MS;
 }
 
 function usePlacement(inSheet: boolean): { top: number } | { bottom: number } {
@@ -39,9 +39,9 @@ function usePlacement(inSheet: boolean): { top: number } | { bottom: number } {
 function Toast({ message, inSheet }: { message: Message; inSheet: boolean }): ReactElement {
   const t = useText();
   const { toasts } = useToaster();
-  const { id, key, action, count } = message;
+  const { id, key, undo, count } = message;
   const text = count > 1 ? `${t(key)} (${count})` : t(key);
-  const spoken = action ? `${text}. ${t(action.key)}` : text;
+  const spoken = undo ? `${text}. ${t('common.undo')}` : text;
   const expired = toasts.some((shown) => shown.id === id && !shown.visible);
 
   const opacity = useSharedValue(0);
@@ -69,16 +69,16 @@ function Toast({ message, inSheet }: { message: Message; inSheet: boolean }): Re
         <Text tone="background" style={styles.text}>
           {text}
         </Text>
-        {action && (
+        {undo && (
           <Touchable
-            style={styles.action}
+            style={styles.undo}
             onPress={() => {
               dismissMessage(message);
-              action.run();
+              undo();
             }}
           >
             <Text variant="strong" tone="background" style={styles.underlined}>
-              {t(action.key)}
+              {t('common.undo')}
             </Text>
           </Touchable>
         )}
@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   },
   // At a large text size the button drops to a line of its own.
   text: { flexGrow: 1, flexBasis: '55%', paddingVertical: 8 },
-  action: { marginLeft: 'auto' },
+  undo: { marginLeft: 'auto' },
   underlined: { textDecorationLine: 'underline' },
 });
