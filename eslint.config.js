@@ -39,6 +39,14 @@ module.exports = defineConfig([
         { object: 'crypto', property: 'randomUUID', ...notInHermes },
         { property: 'toSorted', ...notInHermes },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal/])',
+          message: 'A phone draws no text outside <Text>, though a browser does.',
+        },
+      ],
       'no-console': 'error',
     },
   },

@@ -52,7 +52,7 @@ export async function restoreBackup(backup: Backup): Promise<boolean> {
   const restored = await save(async () => {
     const { mergeBackup } = await loadBackupCode();
     await transaction((db) => mergeBackup(db, backup, now()));
-    await loadStores();
+    await transaction(loadStores);
   });
   if (!restored) return false;
   showMessage('backup.restored');

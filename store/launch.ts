@@ -30,11 +30,11 @@ function dailyPicksOf(pick: DayPick): DailyPicks | null {
 export async function launch(onShown?: () => void): Promise<void> {
   const fonts = loadInterfaceFonts();
   try {
-    const [pick] = await Promise.all([
-      transaction((db) => readCertainPick(db, now().date)),
-      loadStores(),
-      fonts,
-    ]);
+    const { date } = now();
+    const [, pick] = await transaction((db) =>
+      Promise.all([loadStores(db), readCertainPick(db, date)]),
+    );
+    await fonts;
     refreshState.setState({ daily: pick ? dailyPicksOf(pick) : null });
   } catch (error) {
     report(error);

@@ -1,4 +1,4 @@
-import { transaction } from '@/lib/db/connection';
+import type { Database } from '@/lib/db/connection';
 import { readFavorites } from '@/lib/db/favorites';
 import { readHidden } from '@/lib/db/hidden';
 import { readOwnQuotes } from '@/lib/db/ownQuotes';
@@ -11,16 +11,14 @@ import { useReminders } from './reminders';
 import { showSettings } from './settings';
 
 /** The one way from the database into the stores, for a launch and a restore alike. */
-export async function loadStores(): Promise<void> {
-  const [, ownQuotes, favorites, hidden, reminders] = await transaction((db) =>
-    Promise.all([
-      readSettings(db).then(showSettings),
-      readOwnQuotes(db),
-      readFavorites(db),
-      readHidden(db),
-      readReminders(db),
-    ]),
-  );
+export async function loadStores(db: Database): Promise<void> {
+  const [, ownQuotes, favorites, hidden, reminders] = await Promise.all([
+    readSettings(db).then(showSettings),
+    readOwnQuotes(db),
+    readFavorites(db),
+    readHidden(db),
+    readReminders(db),
+  ]);
   useOwnQuotes.setState(ownQuotes, true);
   useFavorites.setState(favorites, true);
   useHidden.setState(hidden, true);

@@ -248,7 +248,7 @@ describe('Import: limits and saving', () => {
     const shown = () =>
       [...app.useOwnQuotes.getState().values()].map(({ text }) => text).join('\n');
     expect(shown()).toBe(`${lines(10_000)}\nWritten before.`);
-    await app.loadStores();
+    await app.transaction(app.loadStores);
     expect(shown()).toBe(`${lines(10_000)}\nWritten before.`);
   });
 

@@ -139,7 +139,7 @@ test('after a write from outside the stores, a change alters only its own field,
   query("UPDATE settings SET language = 'fr', theme = 'dark'");
   query("INSERT INTO user_quote VALUES ('a', 'From outside', NULL, NULL, 0, 0)");
   await app.did(app.changeSettings({ textScale: 1.3 }));
-  await app.loadStores();
+  await app.transaction(app.loadStores);
   expect(app.useSettings.getState()).toMatchObject({
     language: 'fr',
     theme: 'dark',

@@ -28,6 +28,7 @@ export function startProcess({ widgets = true } = {}) {
     require('@/store/hidden'),
     require('@/store/seen'),
     require('@/store/load'),
+    require('@/lib/db/connection'),
     require('@/store/overlays'),
   );
   return Object.assign(app, {

@@ -4,6 +4,7 @@ import { useAutoRefresh } from '@/hooks/useAutoRefresh';
 import { usePalette } from '@/hooks/usePalette';
 import { scheduler } from '@/lib/reminders/scheduler';
 import { useSettings } from '@/store/settings';
+import { AfterFirstDraw } from '../ui/AfterFirstDraw';
 import { Overlays } from './Overlays';
 
 export function AppStack(): ReactElement {
@@ -34,7 +35,9 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
         </Stack.Protected>
       </Stack>
-      <Overlays />
+      <AfterFirstDraw>
+        <Overlays />
+      </AfterFirstDraw>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLUMN } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useText } from '@/hooks/useText';
+import { AfterFirstDraw } from '../ui/AfterFirstDraw';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Text } from '../ui/Text';
@@ -40,33 +41,35 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View role="navigation" style={[styles.bar, look]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, id, icon }) => {
-          const chosen = route === state.routes[state.index]?.name;
-          return (
-            <Touchable
-              key={id}
-              repeatable
-              role={TAB_ROLE}
-              aria-selected={chosen}
-              aria-label={t(`tabs.${id}`)}
-              testID={`tab-${id}`}
-              style={styles.tab}
-              onPress={() => open(route)}
-            >
-              <View style={[styles.pill, chosen && { backgroundColor: goldTint }]}>
-                <Icon name={icon} color={chosen ? gold : muted} />
-              </View>
-              <Text
-                variant="tab"
-                tone={chosen ? 'gold' : 'muted'}
-                numberOfLines={1}
-                maxScale={maxScale}
+        <AfterFirstDraw>
+          {TABS.map(({ route, id, icon }) => {
+            const chosen = route === state.routes[state.index]?.name;
+            return (
+              <Touchable
+                key={id}
+                repeatable
+                role={TAB_ROLE}
+                aria-selected={chosen}
+                aria-label={t(`tabs.${id}`)}
+                testID={`tab-${id}`}
+                style={styles.tab}
+                onPress={() => open(route)}
               >
-                {t(`tabs.${id}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+                <View style={[styles.pill, chosen && { backgroundColor: goldTint }]}>
+                  <Icon name={icon} color={chosen ? gold : muted} />
+                </View>
+                <Text
+                  variant="tab"
+                  tone={chosen ? 'gold' : 'muted'}
+                  numberOfLines={1}
+                  maxScale={maxScale}
+                >
+                  {t(`tabs.${id}`)}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </AfterFirstDraw>
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN } from '@/constants/layout';
 import { useCardStyle } from '@/hooks/useCardStyle';
 import { isDark } from '@/lib/color';
+import { AfterFirstDraw } from '../ui/AfterFirstDraw';
 import { CardBackground } from './CardBackground';
 
 export const BAR_HEIGHT = 56;
@@ -29,7 +30,9 @@ export function CardScreen({ inTabs, bar, children }: Props): ReactElement {
       <CardBackground fullBleed colors={colors} style={[styles.ground, { height }]} />
       {focused && <StatusBar style={isDark(colors.from) ? 'light' : 'dark'} />}
       <View style={[styles.column, { paddingTop: top, paddingBottom: inTabs ? 0 : bottom }]}>
-        <View style={styles.bar}>{bar}</View>
+        <View style={styles.bar}>
+          <AfterFirstDraw>{bar}</AfterFirstDraw>
+        </View>
         {children}
       </View>
     </View>

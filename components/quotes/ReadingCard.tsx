@@ -7,6 +7,7 @@ import { useText } from '@/hooks/useText';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Quote } from '@/lib/library/quotes';
 import { CREDIT, fitToScreen, ORIGINAL_FONT } from '@/lib/typesetting/fit';
+import { AfterFirstDraw } from '../ui/AfterFirstDraw';
 import { CardCredit, CREDIT_PADDING, type CreditLink } from './CardCredit';
 import { CreditText, QuoteText } from './CardLines';
 import { BAR_HEIGHT } from './CardScreen';
@@ -74,7 +75,7 @@ export function ReadingCard({
           style={styles.notice}
           onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
         >
-          {notice}
+          <AfterFirstDraw>{notice}</AfterFirstDraw>
         </View>
       </View>
       <FadingScroll key={quote.ref} colors={colors}>
@@ -118,7 +119,11 @@ export function ReadingCard({
         />
       </View>
       <View style={[styles.space, { minHeight: ABOVE_ACTIONS }]} />
-      <QuoteActions quote={quote} />
+      <View style={{ height: ACTIONS_HEIGHT }}>
+        <AfterFirstDraw>
+          <QuoteActions quote={quote} />
+        </AfterFirstDraw>
+      </View>
     </View>
   );
 }
