@@ -7,6 +7,9 @@ import { Modal } from './Modal';
 import { Panel } from './Panel';
 import { Text } from './Text';
 
+/** Larger, a long German word would break on a small phone. */
+const MAX_TITLE_SCALE = 1.25;
+
 type Choice = { label: string; onPress: () => void };
 
 type Props = {
@@ -38,7 +41,7 @@ export function Dialog({
         keyboardShouldPersistTaps="handled"
       >
         <Panel style={styles.panel}>
-          <Text role="heading" variant="heading" centered>
+          <Text role="heading" variant="heading" maxScale={MAX_TITLE_SCALE} centered>
             {title}
           </Text>
           {message ? (
