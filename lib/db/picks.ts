@@ -11,11 +11,12 @@ async function selectPicks(db: Database, clauses: string, params?: string[]): Pr
     clauses,
     params,
   );
-  return rows.map(([date, ref, cycle, status]) => ({
-    date,
-    ref,
-    cycle,
-    status: PICK_STATUSES[status] ?? 'seen',
+  // By index: destructuring would start an iterator for each of thousands of rows.
+  return rows.map((row) => ({
+    date: row[0],
+    ref: row[1],
+    cycle: row[2],
+    status: PICK_STATUSES[row[3]] ?? 'seen',
   }));
 }
 

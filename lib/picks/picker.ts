@@ -2,6 +2,9 @@ import type { LocalDate } from '../clock';
 import type { QuoteRef } from '../library/quotes';
 import type { Showing } from './types';
 
+/** Drawing from the whole pool until one is allowed is as fair as sifting it, and mostly quicker. */
+const BLIND_DRAWS = 20;
+
 type PickerInput = {
   /** What has been shown, oldest first. After a clock change some of it lies in the future. */
   shown: Showing[];
@@ -55,21 +58,23 @@ export function createPicker({
     return remaining.refs;
   }
 
-  function anyOf(refs: QuoteRef[]): QuoteRef {
-    const comingUp = new Set(shown.slice(passed, passed + restTurns).map(({ ref }) => ref));
-    const free = refs.filter((ref) => !reserved.has(ref) && !comingUp.has(ref));
-    const choices = free.length > 0 ? free : refs;
-    return choices[Math.floor(random() * choices.length)]!;
-  }
+  const anyOf = (refs: QuoteRef[]): QuoteRef => refs[Math.floor(random() * refs.length)]!;
 
   /** A rested candidate, else the one that has rested longest. */
   function choose(candidates: Set<QuoteRef>, planned?: QuoteRef): QuoteRef {
-    if (planned && candidates.has(planned) && restOf(planned) >= restTurns) return planned;
+    const isRested = (ref: QuoteRef): boolean => candidates.has(ref) && restOf(ref) >= restTurns;
+    if (planned && isRested(planned)) return planned;
+    const comingUp = new Set(shown.slice(passed, passed + restTurns).map(({ ref }) => ref));
+    const isFree = (ref: QuoteRef): boolean => !reserved.has(ref) && !comingUp.has(ref);
+    for (let draw = 0; draw < BLIND_DRAWS; draw++) {
+      const ref = anyOf(pool);
+      if (isRested(ref) && isFree(ref)) return ref;
+    }
     const all = [...candidates];
-    const rested = all.filter((ref) => restOf(ref) >= restTurns);
-    return rested.length > 0
-      ? anyOf(rested)
-      : all.reduce((a, b) => (restOf(b) > restOf(a) ? b : a));
+    const rested = all.filter(isRested);
+    if (rested.length === 0) return all.reduce((a, b) => (restOf(b) > restOf(a) ? b : a));
+    const free = rested.filter(isFree);
+    return anyOf(free.length > 0 ? free : rested);
   }
 
   return (date, planned) => {
