@@ -75,3 +75,11 @@ test('a change of pool keeps today, and draws every later day from the new pool'
     }),
   );
 });
+
+test('a date before the plan, as after a flight west, takes no quote from a planned day', () => {
+  check((pool) => {
+    const roomy = poolOf(pool.length + 31);
+    const planned = plan('2027-03-02', [], roomy);
+    expect(plan('2027-03-01', planned, roomy).slice(1)).toEqual(planned);
+  });
+});
