@@ -5,7 +5,7 @@ import type { DayPick, Showing } from '../picks/types';
 import type { Settings } from '../settings';
 
 /** The other settings describe one phone, such as whether it has been offered the widget. */
-export const CARRIED_SETTINGS = [
+const CARRIED_SETTINGS = [
   'language',
   'selectedTopicIds',
   'includeUserQuotes',
