@@ -222,3 +222,56 @@ test('an iOS widget that is gone after a journey east counts through the day of 
   await app.readOn(1);
   expect(app.history()).toEqual(['2027-03-02', '2027-03-01']);
 });
+
+test('tomorrow’s reminder, read before a journey west, counts at once', async () => {
+  setClock('2027-03-01T20:00Z', 'Pacific/Honolulu');
+  const app = await onboard();
+  await app.did(app.addReminder('08:00'));
+  setClock('2027-03-02T00:00Z', 'Asia/Tokyo');
+  deliverDue();
+  setClock('2027-03-02T08:00Z', 'Pacific/Honolulu');
+  await app.open();
+  expect([device.delivered.length, seenCount(app)]).toEqual([1, 2]);
+});
+
+test('reminders that were cancelled on a full disk count no day', async () => {
+  captureReports();
+  const app = await onboard();
+  await app.did(app.addReminder('08:00'));
+  device.writesUntilFailure = 0;
+  device.permission = { granted: false, canAskAgain: false };
+  await app.open();
+  device.writesUntilFailure = Infinity;
+  await app.readOn(1, 5);
+  expect(app.history()).toEqual(['2027-03-01']);
+});
+
+test('reminders that were set on a full disk count their days', async () => {
+  captureReports();
+  const app = await onboard();
+  await app.did(app.addReminder('08:00'));
+  device.permission = { granted: false, canAskAgain: false };
+  await app.open();
+  device.writesUntilFailure = 0;
+  device.permission = { granted: true };
+  await app.open();
+  device.writesUntilFailure = Infinity;
+  device.time += 2 * DAY;
+  deliverDue();
+  await app.open();
+  expect(app.history()).toEqual(['2027-03-02', '2027-03-01']);
+});
+
+test('a widget that was removed on a full disk counts no later day', async () => {
+  captureReports();
+  device.widgets = WIDGET;
+  const app = await onboard();
+  device.writesUntilFailure = 0;
+  device.widgets = [];
+  await app.open();
+  device.writesUntilFailure = Infinity;
+  await app.readOn(1, 5);
+  await startProcess().readOn(1, 5);
+  await app.open();
+  expect(app.history()).toEqual(['2027-03-06', '2027-03-01']);
+});

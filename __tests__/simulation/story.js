@@ -20,6 +20,9 @@ const datesFrom = (first, days) => Array.from({ length: days }, (_, n) => daysAf
 const datesBetween = (first, last) =>
   datesFrom(first, Math.min(32, 1 + (Date.parse(last) - Date.parse(first)) / DAY));
 
+const datesAfter = (first, last) =>
+  datesFrom(daysAfter(first, 1), (Date.parse(last) - Date.parse(first)) / DAY);
+
 /** Lives one reader's days. `onFault(rule, excuse, details)` hears of each thing that went wrong. */
 export async function liveStory(seed, days, onFault) {
   resetDevice();
@@ -86,7 +89,11 @@ export async function liveStory(seed, days, onFault) {
         'iOS widget placed or removed unseen',
       );
     for (const date of wrongDates.filter((wrong) => lastOpened < wrong && wrong <= today))
-      if (!ON_ANDROID) oracle.markUncertain(datesBetween(lastOpened, date), 'clock set forward');
+      if (!ON_ANDROID)
+        oracle.markUncertain(
+          [...datesBetween(lastOpened, date), ...datesBetween(date, today)],
+          'clock set forward',
+        );
     await phone.app.open();
     await look();
     if (unrecorded.length > 0) return;
@@ -125,11 +132,27 @@ export async function liveStory(seed, days, onFault) {
           'clock set forward',
         );
     }
+    // On iOS no code of ours has recorded the days since the last opening.
+    if (days < 0 && !ON_ANDROID)
+      oracle.markUncertain(datesAfter(lastOpened, before), 'iOS clock set back');
+    // With the widget gone, it looks like a clock that had been set forward over these days.
+    if (days < 0 && widgetMoved && device.widgets.length === 0)
+      oracle.markUncertain(datesBetween(daysAfter(before, days), before), 'iOS clock set back');
     for (const shift of [days, -days]) {
       device.time += shift * DAY;
       await phone.announceChange();
       await open(shift !== days);
     }
+  }
+
+  async function travel() {
+    const lost = device.lostAlarms.size;
+    await phone.travel(dice.pick(ZONES));
+    note(`landed in ${device.zone}`);
+    if (device.lostAlarms.size > lost)
+      oracle.markUncertain([localDate()], 'iOS skipped a reminder on a journey');
+    watch();
+    if (dice.chance(0.5)) await visit();
   }
 
   async function moveWidget() {
@@ -156,15 +179,11 @@ export async function liveStory(seed, days, onFault) {
     const visitStep = day % opensEvery === 0 ? dice.below(24 / HOURS_A_STEP) : -1;
     for (let step = 0; step < 24 / HOURS_A_STEP; step++) {
       await phone.pass(HOURS_A_STEP);
+      if (widgetMoved) oracle.markUncertain([localDate()], 'iOS widget placed or removed unseen');
       if (outOfStep) oracle.markUncertain([localDate()], 'killed before the outlets were updated');
       watch();
       if (step === visitStep) await visit();
-      if (strikes('journeys', 0.01)) {
-        await phone.travel(dice.pick(ZONES));
-        note(`landed in ${device.zone}`);
-        watch();
-        if (dice.chance(0.5)) await visit();
-      }
+      if (strikes('journeys', 0.01)) await travel();
     }
     if (strikes('clocks', 0.015)) await haveWrongClock();
     if (strikes('widgets', 0.02)) await moveWidget();

@@ -1,6 +1,6 @@
 import type { LocalDate, Moment } from '../clock';
 import { transaction } from '../db/connection';
-import { readLastRefresh } from '../db/planBasis';
+import { readLastRefresh, type LastRefresh } from '../db/planBasis';
 import { report } from '../report';
 import type { Settings } from '../settings';
 import { askWhatRemindersShowed, askWhatWidgetShowed } from './askSystem';
@@ -17,6 +17,7 @@ export type StoredPicks = Pick<DailyPicks, 'today' | 'picks'> & {
 
 /** Picks that were shown but are not stored yet, as on a full disk. Each update tries again. */
 const unsaved = new Map<LocalDate, DayPick>();
+let unsavedRefresh: LastRefresh | undefined;
 
 export function noteSeen(pick: DayPick): void {
   unsaved.set(pick.date, { ...pick, status: 'seen' });
@@ -33,13 +34,14 @@ export async function updatePicks(
   show: (daily: DailyPicks, widgetPlaced: boolean) => void,
 ): Promise<StoredPicks> {
   const today = moment.date;
-  const last = await transaction(readLastRefresh);
+  const last = unsavedRefresh ?? (await transaction(readLastRefresh));
   const [widget, reminders] = await Promise.all([
     askWhatWidgetShowed(moment, last),
     askWhatRemindersShowed(moment),
   ]);
   const current = { zone: moment.zone, widgetPlaced: widget.placed };
-  const moved = last?.zone !== current.zone || last.widgetPlaced !== current.widgetPlaced;
+  const moved =
+    unsavedRefresh || last?.zone !== current.zone || last.widgetPlaced !== current.widgetPlaced;
   let ifUnsaved: StoredPicks | undefined;
   let toShowAfterWrite: DailyPicks | undefined;
 
@@ -68,10 +70,12 @@ export async function updatePicks(
       return { settings, picks: decision.daily.picks, written: writing };
     });
     for (const pick of written) if (unsaved.get(pick.date) === pick) unsaved.delete(pick.date);
+    unsavedRefresh = undefined;
     return { ...stored, today, saved: true };
   } catch (error) {
     if (!ifUnsaved) throw error;
     report(error);
+    if (moved) unsavedRefresh = current;
     return ifUnsaved;
   } finally {
     if (toShowAfterWrite) show(toShowAfterWrite, widget.placed);

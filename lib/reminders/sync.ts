@@ -2,17 +2,13 @@ import { Platform } from 'react-native';
 import { now } from '../clock';
 import { transaction } from '../db/connection';
 import { readReminders } from '../db/reminders';
-import {
-  readNotificationRecords,
-  writeNotificationRecords,
-  type NotificationRecord,
-} from '../db/scheduledNotifications';
 import { isDamaged } from '../db/selectRows';
 import type { DailyQuotes } from '../picks/dailyQuotes';
 import { report } from '../report';
 import { withTimeout } from '../withTimeout';
 import { findDelivered, isRecent } from './deliveries';
 import { DUE_WITHIN_MS, planNotifications, sameContent, type PlannedNotification } from './plan';
+import { keepRecords, loadRecords } from './records';
 import { scheduler } from './scheduler';
 import { TEST_NOTIFICATION_ID } from './sendTest';
 import type { Permission } from './types';
@@ -37,20 +33,12 @@ export function rearmAtNextRefresh(): void {
   rearm = Platform.OS === 'android';
 }
 
-const keyOf = (records: NotificationRecord[]): string =>
-  records
-    .map(({ id, dueAt, delivered }) => [id, dueAt, delivered].join())
-    .sort()
-    .join();
-
 async function reconcileNotifications(daily: DailyQuotes): Promise<ReminderStatus> {
   const { t } = daily.pack;
   const access = await inTime(scheduler.readPermission());
   if (access === 'unsupported') return { access };
 
-  const [reminders, records] = await transaction((db) =>
-    Promise.all([readReminders(db), readNotificationRecords(db)]),
-  );
+  const [reminders, records] = await Promise.all([transaction(readReminders), loadRecords()]);
   // What is pending is then all that is left of the reader's reminders.
   if (isDamaged('reminder')) return { access: 'failed' };
 
@@ -75,16 +63,13 @@ async function reconcileNotifications(daily: DailyQuotes): Promise<ReminderStatu
 
   const wantedIds = new Set(wanted.map(({ id }) => id));
   const held = new Map(pending.filter(({ id }) => wantedIds.has(id)).map((one) => [one.id, one]));
-  let savedKey = keyOf(records);
-  async function saveRecords(): Promise<void> {
-    const current = [
-      ...delivered,
-      ...[...held.values()].map(({ id, date }) => ({ id, dueAt: +date, delivered: false })),
-    ];
-    // Until the picks are saved, the old records are the only trace of the days that were seen.
-    if (!daily.saved || keyOf(current) === savedKey) return;
-    await transaction((db) => writeNotificationRecords(db, current)).catch(report);
-    savedKey = keyOf(current);
+  function saveRecords(): Promise<void> {
+    const waiting = [...held.values()].map(({ id, date }) => ({
+      id,
+      dueAt: +date,
+      delivered: false,
+    }));
+    return keepRecords([...delivered, ...waiting], daily.saved);
   }
 
   // Saved first, so that a cancelled notification never passes for a delivered one.
