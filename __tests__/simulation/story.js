@@ -125,10 +125,16 @@ export async function liveStory(seed, days, onFault) {
     const [before, days] = [localDate(), dice.pick(WRONG_BY_DAYS)];
     note(`clock wrong by ${days} days`);
     if (days > 0) {
-      wrongDates.push(daysAfter(before, days));
+      const wrongDate = daysAfter(before, days);
+      wrongDates.push(wrongDate);
+      // When that date really comes, it looks like the return from a clock that was set back.
+      if (device.pending.size > 0)
+        oracle.markUncertain([daysAfter(wrongDate, -1)], 'clock set forward');
       if (device.widgets.length + device.pending.size > 0)
         oracle.markUncertain(
-          [...datesFrom(before, Math.min(days, 31)), daysAfter(before, days)],
+          [before, ...wrongDates.filter((date) => date > before)].flatMap((date) =>
+            datesBetween(date, wrongDate),
+          ),
           'clock set forward',
         );
     }

@@ -335,6 +335,17 @@ test('on a full disk, a change that is taken back is drawn back too', async () =
   }
 });
 
+test('a widget that is placed on a full disk counts no earlier day', async () => {
+  captureReports();
+  const app = await onboard();
+  device.writesUntilFailure = 0;
+  device.time += 3 * DAY;
+  device.widgets = [SMALL];
+  await headlessTask()(SMALL, 'WIDGET_ADDED');
+  await app.open();
+  expect(app.history()).toEqual(['2027-03-01']);
+});
+
 test('a launcher that fails does not keep the timeline from being stored', async () => {
   captureReports();
   const app = await onboard();

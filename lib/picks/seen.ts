@@ -12,7 +12,7 @@ export type ShownByWidget = {
   through: LocalDate | null;
 };
 
-/** The days whose reminder has gone out: "presumed" where the clock says that it is not yet due. */
+/** The days whose reminder has gone out: "presumed" where a clock set forward brought it early. */
 export type ShownByReminders = Map<LocalDate, 'seen' | 'presumed'>;
 
 export type ShownOutside = { widget: ShownByWidget; reminders: ShownByReminders };

@@ -17,6 +17,7 @@ export type StoredPicks = Pick<DailyPicks, 'today' | 'picks'> & {
 
 /** Picks that were shown but are not stored yet, as on a full disk. Each update tries again. */
 const unsaved = new Map<LocalDate, DayPick>();
+/** So that a widget's removal is not forgotten. A placing is, or it would count the days before it. */
 let unsavedRefresh: LastRefresh | undefined;
 
 export function noteSeen(pick: DayPick): void {
@@ -75,7 +76,7 @@ export async function updatePicks(
   } catch (error) {
     if (!ifUnsaved) throw error;
     report(error);
-    if (moved) unsavedRefresh = current;
+    if (moved && !widget.placed) unsavedRefresh = current;
     return ifUnsaved;
   } finally {
     if (toShowAfterWrite) show(toShowAfterWrite, widget.placed);
