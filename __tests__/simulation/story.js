@@ -127,9 +127,11 @@ export async function liveStory(seed, days, onFault) {
     if (days > 0) {
       const wrongDate = daysAfter(before, days);
       wrongDates.push(wrongDate);
-      // When that date really comes, it looks like the return from a clock that was set back.
+      // Reaching a date already seen, now or later, looks like the return from a clock set back.
+      const passesOne = wrongDates.some((date) => before < date && date < wrongDate);
       if (device.pending.size > 0)
-        oracle.markUncertain([daysAfter(wrongDate, -1)], 'clock set forward');
+        for (const date of passesOne ? [before, wrongDate] : [wrongDate])
+          oracle.markUncertain([daysAfter(date, -1)], 'clock set forward');
       if (device.widgets.length + device.pending.size > 0)
         oracle.markUncertain(
           [before, ...wrongDates.filter((date) => date > before)].flatMap((date) =>
